@@ -1,0 +1,3 @@
+export { expect } from '@playwright/test';
+export { saveScreenshot } from './screenshot';
+export { test } from './test';

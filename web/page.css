@@ -1,0 +1,43 @@
+@font-face {
+  font-family: 'Roboto-Regular';
+  src: url('../assets/fonts/Roboto-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'Roboto-Medium';
+  src: url('../assets/fonts/Roboto-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Roboto-Bold';
+  src: url('../assets/fonts/Roboto-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Ionicons';
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #000000;
+  -webkit-tap-highlight-color: transparent;
+}
+
+/* A phone-width column. The transform keeps sheets, which are fixed to the
+   viewport and mounted on the body, inside it too. */
+body {
+  max-width: 480px;
+  margin-inline: auto;
+  transform: translateX(0);
+  outline: 1px solid #1f1f23;
+}
+
+#root {
+  display: flex;
+  height: 100%;
+  overflow: hidden;
+}
