@@ -43,6 +43,9 @@ export default defineConfig({
       // React Native libraries ship JSX in .js files.
       moduleTypes: { '.js': 'jsx' },
       checks: { moduleLevelDirective: false, bundlerTimings: false },
+      // Skia's loader names these for Node, and never loads them in a browser.
+      external: (id, importer) =>
+        ['fs', 'path'].includes(id) && importer?.includes('canvaskit-wasm'),
     },
   },
 });

@@ -29,8 +29,11 @@ async function watch(
     faults.push(`Page error: ${error.stack || error.message}`);
   });
   context.on('console', message => {
-    if (message.text().startsWith(VIOLATION)) {
-      faults.push(message.text());
+    const text = message.text();
+    // Playwright's clock catches what a timer throws, and only logs it.
+    const isThrown = message.type() === 'error' && /^\w*Error\b/.test(text);
+    if (isThrown || text.startsWith(VIOLATION)) {
+      faults.push(text);
     }
   });
   await context.addInitScript(prefix => {
@@ -58,7 +61,6 @@ export const test = base.extend<Options & Fixtures, { origin: string }>({
   now: ['2027-01-06T12:00', { option: true }],
 
   origin: [
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const { serve } = await import('../../scripts/server.mjs');
       const server = await serve(0);

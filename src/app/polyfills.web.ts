@@ -1,2 +1,5 @@
-// Browsers already have everything that the phone's polyfills add.
-export {};
+import { config } from 'zod';
+
+// Browsers have what the phone's polyfills add. But the page's content security
+// policy forbids eval, which zod would otherwise try.
+config({ jitless: true });
