@@ -20,7 +20,7 @@ const webCryptoSecret: DeviceSecret = {
     return key ? signerOf(key) : null;
   },
   async create() {
-    const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+    const algorithm: HmacKeyGenParams = { name: 'HMAC', hash: 'SHA-256' };
     const key = await crypto.subtle.generateKey(algorithm, false, ['sign']);
     await set(SECRET, key, store);
     return signerOf(key);
