@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">OfflineBudgetPlanner</string>
+    <string name="app_name">Budget Planner</string>
 </resources>
