@@ -1,0 +1,44 @@
+import { JPEG_QUALITY, keptSize } from './photoSize';
+import type { ReceiptCamera } from './types';
+
+/** A phone's browser opens its camera for this; a computer's shows its files. */
+function choosePhoto(): Promise<File | undefined> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.accept = 'image/*';
+  input.setAttribute('capture', 'environment');
+  return new Promise(resolve => {
+    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+    input.click();
+  });
+}
+
+/** Redrawing also drops the photo's metadata, such as where it was taken. */
+async function toScaledJpeg(file: File): Promise<string> {
+  const picture = await createImageBitmap(file, {
+    imageOrientation: 'from-image',
+  });
+  const canvas = Object.assign(
+    document.createElement('canvas'),
+    keptSize(picture),
+  );
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('The browser refused a canvas');
+  // JPEG would turn a transparent background black, like the print on it.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(picture, 0, 0, canvas.width, canvas.height);
+  picture.close();
+  const url = canvas.toDataURL('image/jpeg', JPEG_QUALITY / 100);
+  return url.slice(url.indexOf(',') + 1);
+}
+
+export const receiptCamera: ReceiptCamera = {
+  async open() {
+    const file = await choosePhoto();
+    return file
+      ? { kind: 'photo', jpegBase64: await toScaledJpeg(file) }
+      : { kind: 'cancelled' };
+  },
+};
