@@ -1,0 +1,28 @@
+import CRC32 from 'crc-32';
+
+/** A file that was read, but is not what was written. */
+export class DamagedFile extends Error {}
+
+export function checksumOf(text: string): number {
+  return CRC32.str(text);
+}
+
+export function verify(text: string, checksum: number): string {
+  if (text === '' || checksumOf(text) !== checksum) {
+    throw new DamagedFile('The checksum does not match');
+  }
+  return text;
+}
+
+/** A value as JSON, under a first line that holds its checksum. */
+export function seal(value: unknown): string {
+  const json = JSON.stringify(value);
+  return `${checksumOf(json)}\n${json}`;
+}
+
+export function unseal(text: string): unknown {
+  const lineEnd = text.indexOf('\n');
+  return JSON.parse(
+    verify(text.slice(lineEnd + 1), Number(text.slice(0, lineEnd))),
+  );
+}
