@@ -49,12 +49,11 @@ export async function createPersistedStore(
       setItem: (_key: string, { ledger }: RootState) => {
         const committed = onDisk(() => writer.commit(ledger));
         onDisk(() => writer.sweep());
-        return committed;
+        // `write` reports a failure; redux-persist would only log it.
+        return committed.catch(() => undefined);
       },
       removeItem: async () => undefined,
     },
-    // `write` reports failures. Without a handler they would be logged.
-    writeFailHandler: () => undefined,
   };
   const initial = { ledger: writer.committed };
   // A plain reducer: Immer would walk and freeze every entry.
