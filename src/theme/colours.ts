@@ -1,11 +1,12 @@
 export const colours = {
   page: '#000000',
+  sheet: '#111113',
   card: '#1F1F23',
   raised: '#2D2D30',
   border: '#3A3A3D',
   /** Too faint for text. */
   outline: '#71717A',
-  scrim: 'rgba(0, 0, 0, 0.6)',
+  scrim: 'rgba(0, 0, 0, 0.7)',
   text: '#FFFFFF',
   muted: '#A1A1AA',
   accent: '#22C55E',
@@ -19,6 +20,15 @@ export const colours = {
 } as const;
 
 export type ColourName = keyof typeof colours;
+
+/** A token's name, or a `#RRGGBB` value such as an account's own colour. */
+export type Colour = ColourName | (string & {});
+
+const valuesByName = new Map(Object.entries(colours));
+
+export function colourValue(colour: Colour): string {
+  return valuesByName.get(colour) ?? colour;
+}
 
 export const accentGradient = ['#16A34A', '#22C55E', '#4ADE80'];
 
@@ -38,8 +48,8 @@ export const swatches = {
   rose: '#F43F5E',
 } as const;
 
-/** A `#RRGGBB` colour, made see-through for badges and selected rows. */
-export function tint(colour: string, opacity = 0.15): string {
+/** A colour made see-through for badges and selected rows. */
+export function tint(colour: Colour, opacity = 0.15): string {
   const alpha = Math.round(opacity * 255).toString(16);
-  return colour + alpha.padStart(2, '0');
+  return colourValue(colour) + alpha.padStart(2, '0');
 }

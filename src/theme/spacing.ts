@@ -20,3 +20,13 @@ export const radius = {
 
 /** The smallest side of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
+
+/** The height of fields and full-size buttons. */
+export const CONTROL_HEIGHT = 50;
+
+/** Keeps lines readable on tablets and in a desktop browser. */
+export const column = {
+  width: '100%',
+  maxWidth: 640,
+  alignSelf: 'center',
+} as const;

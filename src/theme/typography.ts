@@ -11,6 +11,7 @@ export const typography = {
   hero: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30 },
   figure: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
+  subtitle: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
   heading: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
   strong: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },

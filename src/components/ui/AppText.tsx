@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import {
+  type Colour,
+  colourValue,
+  type TextVariant,
+  typography,
+} from '../../theme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  colour?: Colour;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  colour = 'text',
+  align,
+  style,
+  ...text
+}: AppTextProps): ReactElement {
+  const look = { color: colourValue(colour), textAlign: align };
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      {...text}
+      style={[typography[variant], look, style]}
+    />
+  );
+}

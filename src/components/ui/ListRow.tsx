@@ -1,0 +1,128 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type PressableProps, StyleSheet, View } from 'react-native';
+import { type Colour, colours, radius, space } from '../../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ListRowProps extends Pick<
+  PressableProps,
+  | 'role'
+  | 'aria-checked'
+  | 'disabled'
+  | 'onLongPress'
+  | 'accessibilityActions'
+  | 'onAccessibilityAction'
+  | 'testID'
+> {
+  title: string;
+  titleColour?: Colour;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** An amount or a setting's choice. The title gives way to it. */
+  value?: string;
+  valueColour?: Colour;
+  valueDetail?: string;
+  valueTestID?: string;
+  /** Not for buttons: they cannot sit inside a row that is tappable. */
+  trailing?: ReactNode;
+  chevron?: boolean;
+  /** Draws the row as a card of its own. */
+  card?: boolean;
+  /** For a screen reader, where the row's texts do not say it all. */
+  label?: string;
+  onPress?: () => void;
+  /** Shown under the texts, such as a progress bar. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  titleColour,
+  subtitle,
+  leading,
+  value,
+  valueColour,
+  valueDetail,
+  valueTestID,
+  trailing,
+  chevron,
+  card,
+  label,
+  children,
+  ...pressable
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <View style={styles.texts}>
+            <AppText variant="strong" colour={titleColour} numberOfLines={2}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="detail" colour="muted" numberOfLines={3}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {value !== undefined && (
+            <View style={styles.values}>
+              <AppText
+                variant="strong"
+                colour={valueColour}
+                align="right"
+                testID={valueTestID}
+              >
+                {value}
+              </AppText>
+              {valueDetail ? (
+                <AppText variant="detail" colour="muted" align="right">
+                  {valueDetail}
+                </AppText>
+              ) : null}
+            </View>
+          )}
+          {trailing}
+          {chevron && <Icon name="chevron-forward" size={18} colour="muted" />}
+        </View>
+        {children}
+      </View>
+    </>
+  );
+  const style = [styles.row, card && styles.card];
+  if (!pressable.onPress) {
+    return (
+      <View testID={pressable.testID} style={style}>
+        {content}
+      </View>
+    );
+  }
+  const texts = [title, subtitle, value, valueDetail].filter(Boolean);
+  return (
+    <Touchable {...pressable} label={label ?? texts.join(', ')} style={style}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm + 2,
+  },
+  card: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colours.card,
+  },
+  body: { flex: 1, gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  texts: { flex: 1 },
+  values: { maxWidth: '68%' },
+});

@@ -1,0 +1,76 @@
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import {
+  Keyboard,
+  Modal,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { colours } from '../../theme';
+import { AboveKeyboard } from './AboveKeyboard';
+import { CoveredContext } from './CoveredContext';
+
+interface OverlayProps {
+  visible: boolean;
+  label: string;
+  onClose: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The modal window and scrim under a sheet or dialog. */
+export function Overlay({
+  visible,
+  ...window
+}: OverlayProps): ReactElement | null {
+  const covered = useContext(CoveredContext);
+  return visible && !covered ? <ModalWindow {...window} /> : null;
+}
+
+function ModalWindow({
+  label,
+  onClose,
+  style,
+  children,
+}: Omit<OverlayProps, 'visible'>): ReactElement {
+  // iOS drops a modal that opens in the same frame in which another closes.
+  const [presented, setPresented] = useState(false);
+  useEffect(() => {
+    Keyboard.dismiss();
+    const frame = requestAnimationFrame(() => setPresented(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+
+  return (
+    <Modal
+      visible={presented}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <AboveKeyboard style={style} onAccessibilityEscape={onClose}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          accessible={false}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+        {children}
+      </AboveKeyboard>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colours.scrim },
+});

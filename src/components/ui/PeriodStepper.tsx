@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colours, radius, space, TOUCH_TARGET } from '../../theme';
+import type { Action } from './action';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface PeriodStepperProps {
+  label: string;
+  subtitle?: string;
+  onStep: (steps: -1 | 1) => void;
+  /** A way back to the running period, while another one shows. */
+  reset?: Action;
+}
+
+export function PeriodStepper({
+  label,
+  subtitle,
+  onStep,
+  reset,
+}: PeriodStepperProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="chevron-back"
+        label={t('common.period.previous')}
+        size={22}
+        onPress={() => onStep(-1)}
+        testID="period-previous"
+      />
+      {reset && <View style={styles.counterweight} />}
+      <View aria-live="polite" style={styles.labels}>
+        <AppText variant="heading" align="center" testID="period-label">
+          {label}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" colour="muted" align="center">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {reset && (
+        <IconButton {...reset} icon="today-outline" colour="accent" size={20} />
+      )}
+      <IconButton
+        icon="chevron-forward"
+        label={t('common.period.next')}
+        size={22}
+        onPress={() => onStep(1)}
+        testID="period-next"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colours.card,
+  },
+  counterweight: { width: TOUCH_TARGET },
+  labels: { flex: 1 },
+});

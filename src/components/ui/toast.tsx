@@ -1,0 +1,119 @@
+import { type ReactElement, useContext, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { colours, column, radius, space } from '../../theme';
+import type { Action } from './action';
+import { AppText } from './AppText';
+import { CoveredContext } from './CoveredContext';
+import { createSlot } from './createSlot';
+import { Icon } from './Icon';
+import { TextLink } from './TextLink';
+import { type Tone, TONES } from './tones';
+import { useAnnouncement } from './useAnnouncement';
+
+interface ToastMessage {
+  message: string;
+  tone?: Tone;
+  action?: Action;
+  durationMs?: number;
+}
+
+type Position = 'top' | 'bottom';
+
+/** Clears the tab bar with its raised button, and a pinned Save button. */
+const BOTTOM_OFFSET = 96;
+
+const slot = createSlot<ToastMessage>();
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+function hideToast(): void {
+  clearTimeout(timer);
+  slot.set(null);
+}
+
+/** Replaces the toast that is showing. */
+export function showToast(toast: ToastMessage): void {
+  const needsTime = toast.action !== undefined || toast.tone === 'error';
+  clearTimeout(timer);
+  timer = setTimeout(hideToast, toast.durationMs ?? (needsTime ? 5000 : 3000));
+  slot.set(toast);
+}
+
+export function ToastHost({
+  position = 'bottom',
+}: {
+  position?: Position;
+}): ReactElement | null {
+  const toast = slot.useContent();
+  const covered = useContext(CoveredContext);
+  return toast && !covered ? (
+    <SlidingToast toast={toast} position={position} />
+  ) : null;
+}
+
+function SlidingToast({
+  toast,
+  position,
+}: {
+  toast: ToastMessage;
+  position: Position;
+}): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  useAnnouncement(toast.message);
+  useEffect(() => Toast.show({}), []);
+  return (
+    <Toast
+      config={{ success: () => <ToastCard {...toast} /> }}
+      position={position}
+      topOffset={top + space.sm}
+      bottomOffset={bottom + BOTTOM_OFFSET}
+      autoHide={false}
+      onHide={hideToast}
+    />
+  );
+}
+
+function ToastCard({
+  message,
+  tone = 'success',
+  action,
+}: ToastMessage): ReactElement {
+  return (
+    <View style={[styles.frame, !action && styles.untouchable]}>
+      <View testID="toast" style={styles.toast}>
+        <Icon name={TONES[tone].icon} colour={TONES[tone].colour} />
+        <AppText variant="label" role="alert" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <TextLink
+            testID="toast-action"
+            {...action}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { ...column, paddingHorizontal: space.lg },
+  untouchable: { pointerEvents: 'none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colours.border,
+    backgroundColor: colours.raised,
+    boxShadow: `0 4px 16px ${colours.scrim}`,
+  },
+  message: { flex: 1 },
+});
