@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { DayRange } from '../../ledger/calendar';
+import {
+  changePeriodKind,
+  type Period,
+  type PeriodKind,
+  shiftPeriod,
+} from '../../ledger/periods';
+import { usePeriodLabel } from '../format/usePeriodLabel';
+import { DateField } from '../forms/DateField';
+import { PeriodStepper } from './PeriodStepper';
+import { Row } from './Row';
+import { Segments } from './Segments';
+import { Stack } from './Stack';
+
+const KINDS: PeriodKind[] = ['month', 'quarter', 'year', 'custom'];
+
+interface PeriodPickerProps {
+  period: Period;
+  startDay: number;
+  onChange: (period: Period) => void;
+  /** Adds "All time" as a fifth choice. The owner keeps whether it is on. */
+  allTime?: { value: boolean; onChange: (value: boolean) => void };
+}
+
+export function PeriodPicker({
+  period,
+  startDay,
+  onChange,
+  allTime,
+}: PeriodPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const labels = usePeriodLabel(period, startDay);
+  const kinds = allTime ? [...KINDS, 'all' as const] : KINDS;
+
+  function chooseKind(kind: PeriodKind | 'all'): void {
+    allTime?.onChange(kind === 'all');
+    if (kind !== 'all') {
+      onChange(changePeriodKind(period, kind, startDay));
+    }
+  }
+
+  return (
+    <Stack gap="sm">
+      <Segments
+        quiet
+        label={t('common.period.label')}
+        options={kinds.map(id => ({
+          id,
+          label: t(`common.period.${id}`),
+          testID: `period-${id}`,
+        }))}
+        value={allTime?.value ? 'all' : period.kind}
+        onChange={chooseKind}
+      />
+      {!allTime?.value &&
+        (period.kind === 'custom' ? (
+          <RangeFields
+            range={period}
+            onChange={range => onChange({ kind: 'custom', ...range })}
+          />
+        ) : (
+          <PeriodStepper
+            {...labels}
+            onStep={steps => onChange(shiftPeriod(period, steps))}
+          />
+        ))}
+    </Stack>
+  );
+}
+
+interface RangeFieldsProps {
+  range: DayRange;
+  onChange: (range: DayRange) => void;
+}
+
+/** An end that is moved past the other takes it along, so the range is never backwards. */
+function RangeFields({
+  range: { from, to },
+  onChange,
+}: RangeFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row wrap align="flex-start">
+      <View style={styles.end}>
+        <DateField
+          label={t('common.period.from')}
+          value={from}
+          onChange={day => onChange({ from: day, to: day > to ? day : to })}
+          testID="period-from"
+        />
+      </View>
+      <View style={styles.end}>
+        <DateField
+          label={t('common.period.to')}
+          value={to}
+          onChange={day => onChange({ from: day < from ? day : from, to: day })}
+          testID="period-to"
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { flexGrow: 1, flexBasis: 156 },
+});
