@@ -55,8 +55,8 @@ export const files: FileStore = {
   writeBase64: (path, base64) => set(path, { base64 }, store),
   async move(from, to) {
     const file = await read(from);
+    if (await get(to, store)) throw new Error(`${to} already exists`);
     await store('readwrite', objects => {
-      // `add` aborts the whole transaction if the path is in use.
       objects.add(file, to);
       objects.delete(from);
       return promisifyRequest(objects.transaction);
@@ -72,7 +72,7 @@ export const files: FileStore = {
  */
 export function claimStorage(onWaiting: () => void): Promise<void> {
   // Not awaited: Firefox asks the user, and a refusal changes nothing here.
-  navigator.storage.persist();
+  void navigator.storage.persist();
   return new Promise((resolve, reject) => {
     const waiting = setTimeout(onWaiting, RELOAD_GRACE_MS);
     navigator.locks
