@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useCallback, useContext, useState } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { ALL_TIME, dayOf, noonOf } from '../../ledger/calendar';
@@ -24,7 +24,10 @@ export function DateField(props: DateFieldProps): ReactElement {
   const action = useDateAction(props);
   // The day that the open calendar is on; null while it is closed.
   const [draft, setDraft] = useState<Date | null>(null);
-  const close = useCallback(() => setDraft(null), []);
+
+  function close(): void {
+    setDraft(null);
+  }
 
   function choose(date: Date): void {
     close();

@@ -38,7 +38,7 @@ export function SearchField({
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="search"
+        returnKeyType="search"
         style={[fieldStyles.input, styles.input]}
       />
       {value !== '' && (

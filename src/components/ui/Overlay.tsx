@@ -58,6 +58,8 @@ function ModalWindow({
       onRequestClose={onClose}
     >
       <AboveKeyboard style={style} onAccessibilityEscape={onClose}>
+        {children}
+        {/* Last, so that a browser's first focus goes to the content. */}
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -65,12 +67,16 @@ function ModalWindow({
           onPress={onClose}
           style={styles.scrim}
         />
-        {children}
       </AboveKeyboard>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colours.scrim },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    zIndex: -1,
+    backgroundColor: colours.scrim,
+  },
 });

@@ -50,7 +50,7 @@ export function PushedScreen({
       <LinearGradient
         colors={accentGradient}
         start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
+        end={{ x: 1, y: 0 }}
         style={{ paddingTop: top }}
       >
         <View style={styles.header}>

@@ -1,6 +1,6 @@
-import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type PressableProps, StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -12,11 +12,11 @@ interface SwipeToDeleteProps {
   /** The record in the row. A list reuses rows, and a new record starts closed. */
   id: string;
   onDelete: () => void;
-  /** Spread the argument on the row's button: it is a screen reader's way to delete. */
+  /** Spread the argument on the row's button: it holds a screen reader's way to delete. */
   children: (
-    deleteAction: Pick<
-      AccessibilityProps,
-      'accessibilityActions' | 'onAccessibilityAction'
+    rowProps: Pick<
+      PressableProps,
+      'disabled' | 'accessibilityActions' | 'onAccessibilityAction'
     >,
   ) => ReactElement;
 }
@@ -30,25 +30,23 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactElement {
   const { t } = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
-  const swiped = useRef(false);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
 
   useLayoutEffect(() => {
-    if (swiped.current) {
-      swiped.current = false;
+    if (swipedId !== null && swipedId !== id) {
       swipeable.current?.reset();
+      setSwipedId(null);
     }
-  }, [id]);
+  }, [id, swipedId]);
 
   return (
     <Swipeable
       ref={swipeable}
       rightThreshold={ACTION_WIDTH * 0.75}
       overshootRight={false}
-      containerStyle={styles.container}
       childrenContainerStyle={styles.row}
-      onSwipeableOpenStartDrag={() => {
-        swiped.current = true;
-      }}
+      onSwipeableOpenStartDrag={() => setSwipedId(id)}
+      onSwipeableClose={() => setSwipedId(null)}
       onSwipeableWillOpen={() => {
         // Closes again, since the row stays if the save fails.
         swipeable.current?.close();
@@ -64,6 +62,8 @@ export function SwipeToDelete({
       )}
     >
       {children({
+        // A browser would take the end of the drag for a click.
+        disabled: swipedId === id,
         accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
         onAccessibilityAction: ({ nativeEvent }) => {
           if (nativeEvent.actionName === 'delete') {
@@ -76,10 +76,12 @@ export function SwipeToDelete({
 }
 
 const styles = StyleSheet.create({
-  container: { borderRadius: radius.control },
-  row: { backgroundColor: colours.card },
+  row: { borderRadius: radius.control, backgroundColor: colours.card },
   action: {
     width: ACTION_WIDTH,
+    // Keeps its edge from showing around the row's corners.
+    margin: 1,
+    borderRadius: radius.control,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs / 2,

@@ -29,7 +29,7 @@ export function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        pressable.disabled && styles.disabled,
+        pressable.disabled && !pressable['aria-busy'] && styles.disabled,
       ]}
     />
   );

@@ -1,7 +1,7 @@
 import { type ReactElement, useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { colours, column, radius, space } from '../../theme';
 import type { Action } from './action';
 import { AppText } from './AppText';
@@ -23,6 +23,12 @@ type Position = 'top' | 'bottom';
 
 /** Clears the tab bar with its raised button, and a pinned Save button. */
 const BOTTOM_OFFSET = 96;
+
+// The library draws `success` until the first toast is shown.
+const CONFIG: ToastConfig = {
+  success: () => null,
+  card: ({ props }) => <ToastCard {...props} />,
+};
 
 const slot = createSlot<ToastMessage>();
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -61,10 +67,10 @@ function SlidingToast({
 }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   useAnnouncement(toast.message);
-  useEffect(() => Toast.show({}), []);
+  useEffect(() => Toast.show({ type: 'card', props: toast }), [toast]);
   return (
     <Toast
-      config={{ success: () => <ToastCard {...toast} /> }}
+      config={CONFIG}
       position={position}
       topOffset={top + space.sm}
       bottomOffset={bottom + BOTTOM_OFFSET}

@@ -64,7 +64,7 @@ export const common = {
     month: 'Monat',
     quarter: 'Quartal',
     year: 'Jahr',
-    custom: 'Eigener',
+    custom: 'Von–bis',
     all: 'Gesamt',
     previous: 'Vorheriger Zeitraum',
     next: 'Nächster Zeitraum',
