@@ -1,0 +1,52 @@
+import type { Steps } from '../formats/steps';
+
+const SLICE_MS = 25;
+
+/** How the user follows and stops a long job. */
+export interface Watcher {
+  signal?: AbortSignal;
+  /** The share that is done, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+/** The user stopped a job. It is no failure. */
+export class Cancelled extends Error {}
+
+// React Native's AbortSignal has no throwIfAborted.
+export function stopIfCancelled({ signal }: Watcher): void {
+  if (signal?.aborted) {
+    throw new Cancelled();
+  }
+}
+
+/** A watcher for one stretch of a larger job's progress. */
+export function watchStretch(
+  { signal, onProgress }: Watcher,
+  from: number,
+  to: number,
+): Watcher {
+  return {
+    signal,
+    onProgress: fraction => onProgress?.(from + fraction * (to - from)),
+  };
+}
+
+/** Runs work in slices, between which the screen draws and takes touches. Rejects with `Cancelled`. */
+export async function runSteps<Result>(
+  steps: Steps<Result>,
+  watcher: Watcher = {},
+): Promise<Result> {
+  let sliceEnd = performance.now() + SLICE_MS;
+  for (;;) {
+    stopIfCancelled(watcher);
+    const step = steps.next();
+    if (step.done) {
+      return step.value;
+    }
+    if (performance.now() >= sliceEnd) {
+      watcher.onProgress?.(step.value);
+      await new Promise(resolve => setTimeout(resolve, 0));
+      sliceEnd = performance.now() + SLICE_MS;
+    }
+  }
+}

@@ -1,0 +1,25 @@
+import type { Watcher } from '../runSteps';
+
+export interface TextFile {
+  /** With its extension, and no folder. */
+  name: string;
+  mimeType: string;
+  /** The text in pieces of any size, so that it never has to be one string. */
+  chunks: readonly string[];
+}
+
+export type Destination = 'save' | 'share';
+
+/** `handedOver`: another app or a print dialog has the file, and does not say what became of it. */
+export type Delivery = 'saved' | 'handedOver' | 'cancelled';
+
+/** Opens the system's sheet for a finished file. Rejects if the file could not be written there. */
+export type SendFile = (destination: Destination) => Promise<Delivery>;
+
+export interface Sharing {
+  canShare: boolean;
+  /** Writes a temporary file. If that fails or is cancelled, none of it is left. */
+  stage(file: TextFile, watcher?: Watcher): Promise<SendFile>;
+  /** Removes every temporary file. Call it at start and on reset. */
+  sweep(): Promise<void>;
+}

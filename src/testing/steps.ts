@@ -1,0 +1,11 @@
+import type { Steps } from '../formats/steps';
+
+/** Runs sliced work to its end at once. */
+export function finish<Result>(steps: Steps<Result>): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) {
+      return step.value;
+    }
+  }
+}
