@@ -1,8 +1,9 @@
-// Runs every check, a few at a time. A check's output is shown only if it fails.
+// Runs every check, a few at a time. A check's output is shown only if it does not pass.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import os from 'node:os';
+import { SKIPPED } from './exitCodes.mjs';
 
 /**
  * @typedef {{ passed: number, failed: number, skipped: number }} Tally
@@ -57,10 +58,14 @@ const checks = [
  * A test runner counts its tests; any other check counts as one.
  *
  * @param {Check} check
- * @param {boolean} succeeded
+ * @param {number | null} exitCode
  * @returns {Tally}
  */
-function tallyOf(check, succeeded) {
+function tallyOf(check, exitCode) {
+  if (exitCode === SKIPPED) {
+    return { passed: 0, failed: 0, skipped: 1 };
+  }
+  const succeeded = exitCode === 0;
   const whole = { passed: +succeeded, failed: +!succeeded, skipped: 0 };
   try {
     const tally = check.tally?.() ?? whole;
@@ -97,16 +102,16 @@ async function run(check) {
   }
   const [exitCode] = await once(child, 'close');
 
-  const tally = tallyOf(check, exitCode === 0);
+  const tally = tallyOf(check, exitCode);
   const seconds = ((performance.now() - started) / 1000).toFixed(0);
-  if (tally.failed > 0) {
+  if (exitCode !== 0) {
     console.log(`\n--- ${check.name} ---\n${output}`);
   }
   console.log(
     tally.failed > 0 ? 'FAIL' : 'ok  ',
     check.name.padEnd(24),
     `${seconds.padStart(4)} s`,
-    check.tally ? ` (${describe(tally)})` : '',
+    check.tally || tally.skipped ? ` (${describe(tally)})` : '',
   );
   return tally;
 }

@@ -1,6 +1,7 @@
 // Builds a phone's release bundle the way Gradle and Xcode do: Metro, then hermesc.
 import { execFileSync, execSync } from 'node:child_process';
 import fs from 'node:fs';
+import { SKIPPED } from './exitCodes.mjs';
 
 /** @type {Record<string, string>} */
 const compilers = {
@@ -20,6 +21,10 @@ execSync(
     `--entry-file index.js --bundle-output ${bundle} --assets-dest ${folder}`,
   { stdio: 'inherit' },
 );
+if (process.platform === 'linux' && process.arch !== 'x64') {
+  console.log(`Metro passed, but hermesc has no build for ${process.arch}.`);
+  process.exit(SKIPPED);
+}
 execFileSync(
   `node_modules/hermes-compiler/hermesc/${compilers[process.platform]}`,
   ['-O', '-w', '-emit-binary', '-out', `${bundle}.hbc`, bundle],
