@@ -1,1 +1,12 @@
-export const reminders = {};
+export const reminders = {
+  title: 'Zahlungserinnerungen',
+  hint: 'Morgens, wenn etwas fällig ist. Sie zeigen weder Namen noch Beträge.',
+  refused:
+    'Mitteilungen sind für diese App nicht erlaubt, daher erscheint keine Erinnerung. Erlaube sie in den Systemeinstellungen.',
+  openSettings: 'Einstellungen öffnen',
+  failed: 'Die Erinnerungen konnten nicht eingerichtet werden.',
+  notification: {
+    title: 'Heute ist etwas fällig',
+    body: 'Öffne Budget Planner, um mehr zu sehen.',
+  },
+};

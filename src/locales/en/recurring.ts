@@ -1,1 +1,82 @@
-export const recurring = {};
+export const recurring = {
+  title: 'Recurring',
+  add: 'Add recurring entry',
+  newTitle: 'New recurring entry',
+  editTitle: 'Edit recurring entry',
+  empty: {
+    title: 'Nothing repeats yet',
+    message:
+      'Add rent, salary or a savings transfer once, and it comes up on time.',
+  },
+  gone: 'This recurring entry no longer exists.',
+  sections: { due: 'Due', upcoming: 'Upcoming', idle: 'Not running' },
+  kind: 'Type',
+  namePlaceholder: 'Rent, salary, savings…',
+  frequency: 'Repeats',
+  frequencies: { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
+  start: 'Start date',
+  end: 'End date (optional)',
+  endsBeforeStart: 'The end cannot be before the start.',
+  autoPost: 'Post automatically',
+  autoPostHints: {
+    automatic: 'Posted on each date without asking.',
+    asks: 'Shown as due, for you to confirm or skip.',
+    acrossCurrencies:
+      'A transfer between currencies always asks, as the rate changes.',
+  },
+  outlook: {
+    none: 'No dates are left before the end.',
+    next: 'Next due on {{date}}.',
+    posts_one: 'Saving will post 1 entry, dated {{date}}.',
+    posts_other:
+      'Saving will post {{count, number}} entries, the first dated {{date}}.',
+    asks_one: '1 entry, dated {{date}}, will be due for you to confirm.',
+    asks_other:
+      '{{count, number}} entries will be due for you to confirm, the first dated {{date}}.',
+    postsFirst_one:
+      'Saving will post the entry dated {{date}}. 1 more will be due for you to confirm.',
+    postsFirst_other:
+      'Saving will post the entry dated {{date}}. {{count, number}} more will be due for you to confirm.',
+  },
+  route: '{{from}} → {{to}}',
+  withFee: '+ {{amount}} fee',
+  status: {
+    next: 'Next {{date}}',
+    due: 'Due {{date}}',
+    dueToday: 'Due today',
+    more_one: '1 more waiting',
+    more_other: '{{count, number}} more waiting',
+    automatic: 'Automatic',
+    paused: 'Paused',
+    archived: 'Paused: {{account}} is archived',
+    ended: 'Ended',
+    unreadable: '{{month}} cannot be read, so this cannot be posted.',
+  },
+  notices: {
+    paused: 'Nothing is posted while it is paused. It resumes from today.',
+    archived:
+      'It continues when the account is back, or when you choose another. Nothing is posted for the time between.',
+  },
+  confirm: 'Confirm',
+  skip: 'Skip',
+  pause: 'Pause',
+  resume: 'Resume',
+  confirmHint: 'A changed amount applies to this date only.',
+  sent: 'Amount sent',
+  received: 'Amount received',
+  fee: 'Fee',
+  confirmed: 'Posted {{name}} for {{date}}',
+  skipped: 'Skipped {{name}} for {{date}}',
+  saved: 'Saved {{name}}',
+  deleted: 'Deleted {{name}}. Its entries stay.',
+  posted_one: 'Posted 1 recurring entry: {{names}}',
+  posted_other: 'Posted {{count, number}} recurring entries: {{names}}',
+  notPosted: 'Recurring entries could not be posted. {{reason}}',
+  bills: {
+    title: 'Next bills',
+    empty: 'No bills are coming up.',
+    add: 'Add a bill',
+    moreDue_one: '1 more is due',
+    moreDue_other: '{{count, number}} more are due',
+  },
+};

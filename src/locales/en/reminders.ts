@@ -1,1 +1,12 @@
-export const reminders = {};
+export const reminders = {
+  title: 'Bill reminders',
+  hint: 'In the morning when something is due. They show no names or amounts.',
+  refused:
+    'Notifications are not allowed for this app, so no reminder can appear. Allow them in the system settings.',
+  openSettings: 'Open settings',
+  failed: 'Reminders could not be set up.',
+  notification: {
+    title: 'Something is due today',
+    body: 'Open Budget Planner to see what it is.',
+  },
+};
