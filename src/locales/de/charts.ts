@@ -1,1 +1,9 @@
-export const charts = {};
+export const charts = {
+  figure: '{{label}}: {{value}}',
+  total: 'Gesamt',
+  less: 'Weniger',
+  more: 'Mehr',
+  thousands: '\u00a0Tsd.',
+  millions: '\u00a0Mio.',
+  billions: '\u00a0Mrd.',
+};

@@ -1,1 +1,10 @@
-export const charts = {};
+export const charts = {
+  figure: '{{label}}: {{value}}',
+  total: 'Total',
+  less: 'Less',
+  more: 'More',
+  // These follow a number on an axis, as in 1.2k.
+  thousands: 'k',
+  millions: 'M',
+  billions: 'B',
+};

@@ -1,0 +1,1 @@
+export { SkiaDrawing as Drawing } from './SkiaDrawing';

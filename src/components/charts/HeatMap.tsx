@@ -1,0 +1,140 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { addToDay, type Day } from '../../ledger/calendar';
+import { colours, radius, space, tint } from '../../theme';
+import { useFormats } from '../format/useFormats';
+import { AppText } from '../ui/AppText';
+import { Row } from '../ui/Row';
+import { Touchable } from '../ui/Touchable';
+import { firstWeekdayOf, heatLevel, weeksOf } from './heatLayout';
+
+interface HeatDay {
+  day: Day;
+  /** In minor units. */
+  value: number;
+}
+
+interface HeatMapProps {
+  label: string;
+  /** Consecutive, oldest first. */
+  days: readonly HeatDay[];
+  currency: string;
+  colour?: 'expense' | 'income';
+  today: Day;
+  onPress: (day: Day) => void;
+  testID: string;
+}
+
+const A_SUNDAY = '2023-01-01';
+// White keeps its contrast on all but the strongest, which takes dark text.
+const STRENGTHS = [0.18, 0.36, 0.56, 1];
+
+export function HeatMap({
+  label,
+  days,
+  currency,
+  colour = 'expense',
+  today,
+  onPress,
+  testID,
+}: HeatMapProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const firstWeekday = firstWeekdayOf(formats.locale);
+  const values = days.map(({ value }) => value);
+  const fills = [colours.raised, ...STRENGTHS.map(part => tint(colour, part))];
+
+  function cell({ day, value }: HeatDay): ReactElement {
+    const level = heatLevel(value, values);
+    const isAhead = day > today && level === 0;
+    const strongInk = level === STRENGTHS.length ? 'onAccent' : 'text';
+    return (
+      <Touchable
+        key={day}
+        label={t('charts.figure', {
+          label: formats.dayLong(day),
+          value: formats.money(value, currency),
+        })}
+        testID={`${testID}-${day}`}
+        onPress={() => onPress(day)}
+        style={styles.cell}
+      >
+        <View
+          style={[
+            styles.day,
+            isAhead ? styles.ahead : { backgroundColor: fills[level] },
+            day === today && styles.today,
+          ]}
+        >
+          <AppText
+            variant="label"
+            colour={level === 0 ? 'muted' : strongInk}
+            maxFontSizeMultiplier={1.5}
+          >
+            {formats.number(Number(day.slice(8)))}
+          </AppText>
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View role="group" aria-label={label} testID={testID}>
+      <View aria-hidden style={styles.week}>
+        {Array.from({ length: 7 }, (_, place) => (
+          <AppText
+            key={place}
+            variant="caption"
+            colour="muted"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.cell}
+          >
+            {formats.weekdayShort(addToDay(A_SUNDAY, firstWeekday + place))}
+          </AppText>
+        ))}
+      </View>
+      {weeksOf(days, firstWeekday).map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((day, place) =>
+            day ? cell(day) : <View key={place} style={styles.cell} />,
+          )}
+        </View>
+      ))}
+      <View aria-hidden style={styles.key}>
+        <Row gap="xs">
+          <AppText variant="caption" colour="muted">
+            {t('charts.less')}
+          </AppText>
+          {fills.map(fill => (
+            <View
+              key={fill}
+              style={[styles.swatch, { backgroundColor: fill }]}
+            />
+          ))}
+          <AppText variant="caption" colour="muted">
+            {t('charts.more')}
+          </AppText>
+        </Row>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  // Seven full targets do not fit the card of a narrow phone.
+  cell: { flex: 1, minWidth: 0, padding: 2 },
+  day: {
+    flexGrow: 1,
+    minHeight: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.small,
+  },
+  ahead: { borderWidth: 1, borderColor: colours.raised },
+  today: { borderWidth: 2, borderColor: colours.text },
+  key: { alignItems: 'flex-end', marginTop: space.sm },
+  swatch: { width: 14, height: 14, borderRadius: space.xs },
+});

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Colour, colourValue, radius, space } from '../../theme';
+import { AppText } from '../ui/AppText';
+
+export interface Series {
+  label: string;
+  colour: Colour;
+}
+
+export interface LegendItem extends Series {
+  value?: string;
+  /** A dot unless it stands for a reference line or a mark. */
+  line?: 'solid' | 'dashed';
+}
+
+export function legendOf(series: readonly Series[]): LegendItem[] {
+  return series.map(({ label, colour }) => ({ label, colour }));
+}
+
+export function LegendEntry({
+  label,
+  colour,
+  value,
+  line,
+}: LegendItem): ReactElement {
+  const fill = { backgroundColor: colourValue(colour) };
+  return (
+    <View style={styles.entry}>
+      <View style={line ? styles.line : styles.dot}>
+        <View style={[styles.stroke, fill]} />
+        {line === 'dashed' && <View style={[styles.stroke, fill]} />}
+      </View>
+      <AppText
+        variant="caption"
+        colour="muted"
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      {value !== undefined && <AppText variant="caption">{value}</AppText>}
+    </View>
+  );
+}
+
+export function Legend({
+  items,
+}: {
+  items: readonly LegendItem[];
+}): ReactElement {
+  return (
+    <View style={styles.legend}>
+      {items.map((item, index) => (
+        <LegendEntry key={index} {...item} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.lg,
+    rowGap: space.sm,
+  },
+  entry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
+  dot: { width: 10, height: 10 },
+  line: { width: 14, height: 2, flexDirection: 'row', gap: 3 },
+  stroke: { flex: 1, borderRadius: radius.round },
+});
