@@ -1,1 +1,7 @@
-export const navigation = {};
+export const navigation = {
+  Dashboard: 'Übersicht',
+  Transactions: 'Buchungen',
+  Reports: 'Berichte',
+  Settings: 'Einstellungen',
+  add: 'Buchung hinzufügen',
+};

@@ -1,1 +1,7 @@
-export const navigation = {};
+export const navigation = {
+  Dashboard: 'Dashboard',
+  Transactions: 'Transactions',
+  Reports: 'Reports',
+  Settings: 'Settings',
+  add: 'Add transaction',
+};

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+export function DamagedStoreScreen(_props: {
+  error: unknown;
+}): ReactElement | null {
+  return null;
+}

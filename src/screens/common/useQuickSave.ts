@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/ui/toast';
+import type { Change } from '../../ledger/changes';
+import { useLedgerStore } from '../../state/LedgerProvider';
+import type { Plan } from '../../state/ledgerStore';
+import { describeSaveProblem } from './saveProblem';
+
+export const UNDO_MS = 5000;
+const ERROR_MS = 15_000;
+
+interface QuickSave {
+  /** Resolves with whether it saved. With a message, a toast then offers Undo. */
+  save(plan: Plan, undoMessage?: string): Promise<boolean>;
+  offerUndo(message: string, undo: Change): void;
+}
+
+/** Saves outside a form. A failure shows as a toast with Retry. */
+export function useQuickSave(): QuickSave {
+  const { t } = useTranslation();
+  const store = useLedgerStore();
+  return useMemo(() => {
+    function offerUndo(message: string, undo: Change): void {
+      showToast({
+        message,
+        durationMs: UNDO_MS,
+        action: { label: t('common.undo'), onPress: () => save(undo) },
+      });
+    }
+
+    async function save(plan: Plan, undoMessage?: string): Promise<boolean> {
+      try {
+        const undo = await store.save(plan);
+        if (undoMessage) {
+          offerUndo(undoMessage, undo);
+        }
+        return true;
+      } catch (error) {
+        const { message, canRetry } = describeSaveProblem(error, t);
+        const retry = {
+          label: t('common.retry'),
+          onPress: () => save(plan, undoMessage),
+        };
+        showToast({
+          message,
+          tone: 'error',
+          durationMs: ERROR_MS,
+          action: canRetry ? retry : undefined,
+        });
+        return false;
+      }
+    }
+
+    return { save, offerUndo };
+  }, [store, t]);
+}

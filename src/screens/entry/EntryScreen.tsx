@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function EntryScreen(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+export function LockGate({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement | null {
+  return children;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function RecurringScreen(): ReactElement | null {
+  return null;
+}

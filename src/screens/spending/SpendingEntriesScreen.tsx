@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function SpendingEntriesScreen(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import type { Period } from '../../ledger/periods';
+
+export function SpendingOverview(_props: {
+  period: Period;
+}): ReactElement | null {
+  return null;
+}

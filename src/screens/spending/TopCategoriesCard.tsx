@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import type { Month } from '../../ledger/calendar';
+
+export function TopCategoriesCard(_props: {
+  month: Month;
+}): ReactElement | null {
+  return null;
+}
