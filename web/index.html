@@ -13,7 +13,7 @@
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#000000" />
     <title>Budget Planner</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" type="image/svg+xml" href="../assets/icon.svg" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
