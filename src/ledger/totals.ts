@@ -126,7 +126,7 @@ export function accountSums(
 function addUp(
   ledger: Ledger,
   range: DayRange,
-  parts: readonly Valued<AccountSum & CategoryPart>[],
+  parts: readonly ValuedSum[],
 ): Totals {
   const unreadableMonths = absentMonthsIn(ledger, 'unreadable', range);
   const byCategory = new Map<string, CategoryTotal>();
@@ -179,22 +179,34 @@ export function totalsOf(ledger: Ledger, scope: Scope): Totals {
   );
 }
 
-/** Totals for consecutive ranges, such as days or months, that add up to the totals of their whole span. */
-export function totalsByColumn<Column extends { range: DayRange }>(
+export type ValuedSum = Valued<AccountSum & CategoryPart>;
+
+/** The sums of consecutive ranges, such as days or months, valued so that they add up to their whole span. */
+export function sumsByColumn(
   ledger: Ledger,
-  columns: readonly Column[],
+  columns: readonly { range: DayRange }[],
   accountIds?: Scope['accountIds'],
-): (Column & Totals)[] {
+): ValuedSum[][] {
   const parts = columns.flatMap((column, index) =>
     accountSums(ledger, { range: column.range, accountIds }).map(part => ({
       ...part,
       index,
     })),
   );
-  const byColumn = columns.map((): Valued<AccountSum & CategoryPart>[] => []);
+  const byColumn = columns.map((): ValuedSum[] => []);
   for (const part of valueParts(ledger, parts)) {
     byColumn[part.index]?.push(part);
   }
+  return byColumn;
+}
+
+/** Totals for consecutive ranges that add up to the totals of their whole span. */
+export function totalsByColumn<Column extends { range: DayRange }>(
+  ledger: Ledger,
+  columns: readonly Column[],
+  accountIds?: Scope['accountIds'],
+): (Column & Totals)[] {
+  const byColumn = sumsByColumn(ledger, columns, accountIds);
   return columns.map((column, index) => ({
     ...column,
     ...addUp(ledger, column.range, byColumn[index] ?? []),
