@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
 import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
 import { useSchedules } from '../screens/recurring/useSchedules';
-import { useLedgerStore } from '../state/LedgerProvider';
+import { useLedgerPart, useLedgerStore } from '../state/LedgerProvider';
 import { Navigation } from './navigation/Navigation';
-import { useFirstRunSaved } from './useFirstRunSaved';
 
 /** The app on a ledger that opened. */
 export function OpenApp(): ReactElement {
-  return useFirstRunSaved() ? <Planner /> : <FirstRunScreen />;
+  const firstRunDone = useLedgerPart(ledger => ledger.device.firstRunDone);
+  return firstRunDone ? <Planner /> : <FirstRunScreen />;
 }
 
 function Planner(): ReactElement {

@@ -74,11 +74,15 @@ export async function openLedgerStore(
           return {};
         }
         const { ledger, undo } = applyCheckedChange(writer.committed, change);
-        await persisted.write(ledger);
+        // First run gives way to the dashboard, and must stay up to show a failure.
+        const inFirstRun = !writer.committed.device.firstRunDone;
+        await (inFirstRun ? persisted.writeThenShow : persisted.write)(ledger);
         return undo;
       }),
     replace: build =>
-      inTurn(async () => persisted.write(await build(writer.committed))),
+      inTurn(async () =>
+        persisted.writeThenShow(await build(writer.committed)),
+      ),
     close() {
       closed = true;
       return queue(persisted.idle);

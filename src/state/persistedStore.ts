@@ -28,6 +28,8 @@ export interface PersistedStore {
   redux: Store<RootState>;
   /** Shows a ledger at once, and resolves when it is on disk. Calls must not overlap. */
   write(ledger: Ledger): Promise<void>;
+  /** Shows a ledger only once it is on disk, for changes that swap whole screens. */
+  writeThenShow(ledger: Ledger): Promise<void>;
   /** Resolves when the disk is no longer in use. */
   idle(): Promise<void>;
 }
@@ -37,6 +39,14 @@ export async function createPersistedStore(
   writer: LedgerWriter,
 ): Promise<PersistedStore> {
   const onDisk = createQueue();
+
+  function commit(ledger: Ledger): Promise<void> {
+    const committed = onDisk(() => writer.commit(ledger));
+    onDisk(() => writer.sweep());
+    // `settle` reports a failure; redux-persist would only log it.
+    return committed.catch(() => undefined);
+  }
+
   const config: PersistConfig<RootState> & { deserialize: false } = {
     key: 'ledger',
     serialize: false,
@@ -46,12 +56,7 @@ export async function createPersistedStore(
     storage: {
       getItem: async () => undefined,
       // redux-persist reuses the object that it passes, so the ledger is taken out at once.
-      setItem: (_key: string, { ledger }: RootState) => {
-        const committed = onDisk(() => writer.commit(ledger));
-        onDisk(() => writer.sweep());
-        // `write` reports a failure; redux-persist would only log it.
-        return committed.catch(() => undefined);
-      },
+      setItem: (_key: string, { ledger }: RootState) => commit(ledger),
       removeItem: async () => undefined,
     },
   };
@@ -61,7 +66,9 @@ export async function createPersistedStore(
     state: RootState = initial,
     action: UnknownAction,
   ): RootState =>
-    ledgerSet.match(action) ? { ledger: action.payload } : state;
+    ledgerSet.match(action) && action.payload !== state.ledger
+      ? { ledger: action.payload }
+      : state;
   const redux = configureStore({
     reducer: persistReducer(config, reducer),
     middleware: () => new Tuple(),
@@ -72,18 +79,23 @@ export async function createPersistedStore(
   });
   await persistor.flush();
 
+  async function show(ledger: Ledger): Promise<void> {
+    redux.dispatch(ledgerSet(ledger));
+    await persistor.flush();
+  }
+
+  // A flush resolves whether or not the write worked, so the writer is asked.
+  async function settle(ledger: Ledger): Promise<void> {
+    await show(writer.committed);
+    if (writer.committed !== ledger) {
+      throw new SaveFailed();
+    }
+  }
+
   return {
     redux,
-    async write(ledger) {
-      redux.dispatch(ledgerSet(ledger));
-      // This resolves whether or not the write worked, so the writer is asked.
-      await persistor.flush();
-      if (writer.committed !== ledger) {
-        redux.dispatch(ledgerSet(writer.committed));
-        await persistor.flush();
-        throw new SaveFailed();
-      }
-    },
+    write: ledger => show(ledger).then(() => settle(ledger)),
+    writeThenShow: ledger => commit(ledger).then(() => settle(ledger)),
     idle: () => onDisk(async () => undefined),
   };
 }

@@ -68,7 +68,7 @@ export type StackRoutes = {
   Recurring: undefined;
   Rule: { id: string; kind?: EntryType };
   Export: (Scoped & { format?: 'csv' | 'pdf' | 'json' }) | undefined;
-  Pin: undefined;
+  Pin: { task?: 'change' | 'disable' | 'recovery' } | undefined;
 };
 
 type Routes = StackRoutes & TabRoutes;

@@ -5,7 +5,7 @@ import { parseAmount } from '../../ledger/amountInput';
 import { amountToText } from '../../ledger/money';
 import { fieldProblemOf } from '../../ledger/schema';
 
-interface AmountRule {
+export interface AmountRule {
   allowZero?: boolean;
   /** An empty field is no error, and reads as zero. */
   optional?: boolean;

@@ -1,0 +1,149 @@
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ColourField } from '../../components/forms/ColourField';
+import { Field } from '../../components/forms/Field';
+import { Chip } from '../../components/ui/Chip';
+import { ChipRow } from '../../components/ui/ChipRow';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { isLiability } from '../../ledger/accounts';
+import { isAccountInUse } from '../../ledger/integrity';
+import {
+  type Account,
+  ACCOUNT_TYPES,
+  accountSchema,
+  MAX_LENGTH,
+} from '../../ledger/schema';
+import { useLedger } from '../../state/LedgerProvider';
+import { currentInstant, newId } from '../../state/stamps';
+import { ACCOUNT_ICONS } from './accountIcon';
+import { CurrencyField } from './CurrencyField';
+import { FormAmount, FormText } from './formFields';
+import { FormSheet } from './FormSheet';
+import { nextColour } from './nextColour';
+import { useFieldRules } from './useFieldRules';
+import { useFormSave } from './useFormSave';
+
+interface AccountSheetProps {
+  /** The account to edit; a new one without it. */
+  account?: Account;
+  onSaved?: (account: Account) => void;
+  onClose: () => void;
+}
+
+const EDITED = { shouldDirty: true };
+
+export function AccountSheet({
+  account,
+  onSaved,
+  onClose,
+}: AccountSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const saving = useFormSave();
+  const { readAmount, writeAmount } = useFieldRules();
+  const [original] = useState<Account>(
+    () =>
+      account ?? {
+        id: newId(),
+        name: '',
+        type: 'bank',
+        currency: ledger.settings.baseCurrency,
+        openingBalanceMinor: 0,
+        colour: nextColour(ledger.accounts),
+        archived: false,
+        createdAt: currentInstant(),
+      },
+  );
+  const { openingBalanceMinor } = original;
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
+    defaultValues: {
+      ...original,
+      opening:
+        openingBalanceMinor === 0
+          ? ''
+          : writeAmount(Math.abs(openingBalanceMinor), original.currency),
+      owed: openingBalanceMinor < 0,
+    },
+  });
+  const { type, currency, colour, owed } = watch();
+  const currencyFixed = isAccountInUse(ledger, original.id);
+
+  const submit = handleSubmit(async values => {
+    const opening = readAmount(values.opening, currency);
+    const saved = accountSchema.parse({
+      ...values,
+      openingBalanceMinor: isLiability(type) || owed ? 0 - opening : opening,
+    });
+    if (await saving.save({ add: { accounts: [saved] } })) {
+      onClose();
+      onSaved?.(saved);
+    }
+  });
+
+  return (
+    <FormSheet
+      title={t(account ? 'pickers.editAccount' : 'pickers.newAccount')}
+      saving={saving}
+      isDirty={formState.isDirty}
+      onSave={submit}
+      onClose={onClose}
+    >
+      <FormText
+        control={control}
+        name="name"
+        rule={accountSchema.shape.name}
+        label={t('common.name')}
+        placeholder={t(`pickers.accountTypes.${type}`)}
+        maxLength={MAX_LENGTH.accountName}
+        autoFocus={!account}
+        testID="account-name"
+      />
+      <Field label={t('pickers.accountType')}>
+        <ChipRow>
+          {ACCOUNT_TYPES.map(option => (
+            <Chip
+              key={option}
+              label={t(`pickers.accountTypes.${option}`)}
+              icon={ACCOUNT_ICONS[option]}
+              selected={option === type}
+              onPress={() => setValue('type', option, EDITED)}
+              testID={`account-type-${option}`}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <CurrencyField
+        value={currency}
+        onChange={code => setValue('currency', code, EDITED)}
+        disabled={currencyFixed}
+        hint={currencyFixed ? t('storage.problems.currencyFixed') : undefined}
+        testID="account-currency"
+      />
+      <FormAmount
+        control={control}
+        name="opening"
+        rule={{ optional: true }}
+        currency={currency}
+        label={t(
+          isLiability(type) ? 'pickers.amountOwed' : 'pickers.openingBalance',
+        )}
+        testID="account-opening"
+      />
+      {!isLiability(type) && (
+        <SwitchRow
+          title={t('pickers.owed')}
+          subtitle={t('pickers.owedHint')}
+          value={owed}
+          onChange={value => setValue('owed', value, EDITED)}
+          testID="account-owed"
+        />
+      )}
+      <ColourField
+        label={t('common.colour')}
+        value={colour}
+        onChange={value => setValue('colour', value, EDITED)}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,101 @@
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ColourField } from '../../components/forms/ColourField';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import {
+  type Category,
+  type CategoryKind,
+  categorySchema,
+  MAX_LENGTH,
+} from '../../ledger/schema';
+import { useLedgerPart } from '../../state/LedgerProvider';
+import { newId } from '../../state/stamps';
+import { FormText } from './formFields';
+import { FormSheet } from './FormSheet';
+import { IconField } from './IconField';
+import { nextColour } from './nextColour';
+import { useFormSave } from './useFormSave';
+
+interface CategorySheetProps {
+  kind: CategoryKind;
+  /** The category to edit; a new one without it. */
+  category?: Category;
+  onSaved?: (category: Category) => void;
+  onClose: () => void;
+}
+
+const EDITED = { shouldDirty: true };
+
+export function CategorySheet({
+  kind,
+  category,
+  onSaved,
+  onClose,
+}: CategorySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const categories = useLedgerPart(ledger => ledger.categories);
+  const saving = useFormSave();
+  const [defaultValues] = useState<Category>(
+    () =>
+      category ?? {
+        id: newId(),
+        name: '',
+        kind,
+        icon: 'pricetag-outline',
+        colour: nextColour(categories.filter(other => other.kind === kind)),
+        archived: false,
+      },
+  );
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
+    defaultValues,
+  });
+  const { icon, colour, archived } = watch();
+
+  const submit = handleSubmit(async values => {
+    const saved = categorySchema.parse(values);
+    if (await saving.save({ add: { categories: [saved] } })) {
+      onClose();
+      onSaved?.(saved);
+    }
+  });
+
+  return (
+    <FormSheet
+      title={t(category ? 'pickers.editCategory' : 'pickers.newCategory')}
+      saving={saving}
+      isDirty={formState.isDirty}
+      onSave={submit}
+      onClose={onClose}
+    >
+      <FormText
+        control={control}
+        name="name"
+        rule={categorySchema.shape.name}
+        label={t('common.name')}
+        maxLength={MAX_LENGTH.categoryName}
+        autoFocus={!category}
+        testID="category-name"
+      />
+      {category && (
+        <SwitchRow
+          title={t('common.archived')}
+          subtitle={t('pickers.archivedCategoryHint')}
+          value={archived}
+          onChange={value => setValue('archived', value, EDITED)}
+          testID="category-archived"
+        />
+      )}
+      <ColourField
+        label={t('common.colour')}
+        value={colour}
+        onChange={value => setValue('colour', value, EDITED)}
+      />
+      <IconField
+        value={icon}
+        colour={colour}
+        onChange={value => setValue('icon', value, EDITED)}
+      />
+    </FormSheet>
+  );
+}

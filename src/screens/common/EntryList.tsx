@@ -1,0 +1,114 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormats } from '../../components/format/useFormats';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { SwipeToDelete } from '../../components/ui/SwipeToDelete';
+import { addToDay, type Day } from '../../ledger/calendar';
+import type { Entry } from '../../ledger/entries';
+import { useToday } from '../../state/useToday';
+import { space } from '../../theme';
+import { EntryRow, type EntryRowProps } from './EntryRow';
+import { useDeleteEntry } from './useDeleteEntry';
+
+interface EntryListProps<Item extends { entry: Entry }> {
+  /** In the order to show. */
+  items: readonly Item[];
+  /** Without day headings, each row shows its date. */
+  byDay?: boolean;
+  /** What a row shows beyond the usual. */
+  rowProps?: (item: Item) => Partial<EntryRowProps>;
+  dayDetail?: (day: Day) => string | undefined;
+  /** `showMore` of `usePaging`. */
+  onNearEnd?: (shown: number) => void;
+  header?: ReactElement;
+  empty: ReactElement;
+}
+
+/** Entries that open on a tap and delete on a swipe. It scrolls itself, header included. */
+export function EntryList<Item extends { entry: Entry }>({
+  items,
+  byDay = true,
+  rowProps,
+  dayDetail,
+  onNearEnd,
+  header,
+  empty,
+}: EntryListProps<Item>): ReactElement | null {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const today = useToday();
+  const deleteEntry = useDeleteEntry();
+  const focused = useIsFocused();
+  const rows = useMemo(
+    () =>
+      items.flatMap((item, index): (Item | Day)[] =>
+        byDay && item.entry.date !== items[index - 1]?.entry.date
+          ? [item.entry.date, item]
+          : [item],
+      ),
+    [items, byDay],
+  );
+  const dayNames = {
+    [today]: t('common.today'),
+    [addToDay(today, -1)]: t('common.yesterday'),
+  };
+
+  function renderRow({ item }: { item: Item | Day }): ReactElement {
+    return (
+      <View style={styles.row}>
+        {typeof item === 'string' ? (
+          <SectionTitle
+            title={dayNames[item] ?? formats.dayLong(item)}
+            detail={dayDetail?.(item)}
+          />
+        ) : (
+          <SwipeToDelete
+            id={item.entry.id}
+            onDelete={() => deleteEntry(item.entry)}
+          >
+            {deleteAction => (
+              <EntryRow
+                card
+                entry={item.entry}
+                showDate={!byDay}
+                {...deleteAction}
+                {...rowProps?.(item)}
+              />
+            )}
+          </SwipeToDelete>
+        )}
+      </View>
+    );
+  }
+
+  // In a browser, a list under another screen has no height and would render every row.
+  return focused ? (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={item =>
+        typeof item === 'string' ? `day ${item}` : item.entry.id
+      }
+      getItemType={item => typeof item}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && styles.row}
+      ListEmptyComponent={empty}
+      onEndReached={() => onNearEnd?.(items.length)}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+      testID="entry-list"
+    />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: space.huge },
+  row: { paddingBottom: space.sm },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Sheet } from '../../components/ui/Sheet';
+import { SaveButton } from './SaveButton';
+import { useAskToDiscard } from './useDiscardGuard';
+import type { FormSave } from './useFormSave';
+
+interface FormSheetProps {
+  title: string;
+  saving: FormSave;
+  isDirty: boolean;
+  onSave: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A small form in a sheet. Render it only while it is open. */
+export function FormSheet({
+  title,
+  saving,
+  isDirty,
+  onSave,
+  onClose,
+  children,
+}: FormSheetProps): ReactElement {
+  const askToDiscard = useAskToDiscard();
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={() => askToDiscard(isDirty, onClose)}
+      footer={
+        <SaveButton saving={saving} onPress={onSave} testID="sheet-save" />
+      }
+    >
+      {children}
+    </Sheet>
+  );
+}

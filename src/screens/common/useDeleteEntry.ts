@@ -1,0 +1,22 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Entry, isTransfer } from '../../ledger/entries';
+import { useQuickSave } from './useQuickSave';
+
+/** Deletes at once and offers Undo. Resolves with whether it did. */
+export function useDeleteEntry(): (entry: Entry) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { save } = useQuickSave();
+  return useCallback(
+    entry =>
+      save(
+        { remove: { entries: [entry] } },
+        t(
+          isTransfer(entry)
+            ? 'pickers.transferDeleted'
+            : 'pickers.transactionDeleted',
+        ),
+      ),
+    [save, t],
+  );
+}
