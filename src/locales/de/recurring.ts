@@ -42,7 +42,6 @@ export const recurring = {
     postsFirst_other:
       'Beim Speichern entsteht die Buchung zum {{date}}. {{count, number}} weitere warten dann auf deine Bestätigung.',
   },
-  route: '{{from}} → {{to}}',
   withFee: '+ {{amount}} Gebühr',
   status: {
     next: 'Am {{date}}',
@@ -51,8 +50,9 @@ export const recurring = {
     more_one: '1 weiterer Termin',
     more_other: '{{count, number}} weitere Termine',
     automatic: 'Automatisch',
+ asks: 'Mit Nachfrage',
     paused: 'Pausiert',
-    archived: 'Pausiert: {{account}} ist archiviert',
+    archived: '{{account}} ist archiviert',
     ended: 'Beendet',
     unreadable: '{{month}} ist nicht lesbar, daher ist keine Buchung möglich.',
   },
@@ -66,7 +66,7 @@ export const recurring = {
   skip: 'Auslassen',
   pause: 'Pausieren',
   resume: 'Fortsetzen',
-  confirmHint: 'Ein geänderter Betrag gilt nur für diesen Termin.',
+  confirmHint: 'Wird zum {{date}} gebucht. Ein geänderter Betrag gilt nur für diesen Termin.',
   sent: 'Gesendeter Betrag',
   received: 'Erhaltener Betrag',
   fee: 'Gebühr',

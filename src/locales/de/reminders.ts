@@ -3,7 +3,7 @@ export const reminders = {
   hint: 'Morgens, wenn etwas fällig ist. Sie zeigen weder Namen noch Beträge.',
   refused:
     'Mitteilungen sind für diese App nicht erlaubt, daher erscheint keine Erinnerung. Erlaube sie in den Systemeinstellungen.',
-  openSettings: 'Einstellungen öffnen',
+  allow: 'Mitteilungen erlauben',
   failed: 'Die Erinnerungen konnten nicht eingerichtet werden.',
   notification: {
     title: 'Heute ist etwas fällig',

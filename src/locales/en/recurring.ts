@@ -38,7 +38,6 @@ export const recurring = {
     postsFirst_other:
       'Saving will post the entry dated {{date}}. {{count, number}} more will be due for you to confirm.',
   },
-  route: '{{from}} → {{to}}',
   withFee: '+ {{amount}} fee',
   status: {
     next: 'Next {{date}}',
@@ -47,8 +46,9 @@ export const recurring = {
     more_one: '1 more waiting',
     more_other: '{{count, number}} more waiting',
     automatic: 'Automatic',
+ asks: 'Asks first',
     paused: 'Paused',
-    archived: 'Paused: {{account}} is archived',
+    archived: '{{account}} is archived',
     ended: 'Ended',
     unreadable: '{{month}} cannot be read, so this cannot be posted.',
   },
@@ -61,7 +61,7 @@ export const recurring = {
   skip: 'Skip',
   pause: 'Pause',
   resume: 'Resume',
-  confirmHint: 'A changed amount applies to this date only.',
+  confirmHint: 'Posts on {{date}}. A changed amount applies to this date only.',
   sent: 'Amount sent',
   received: 'Amount received',
   fee: 'Fee',
