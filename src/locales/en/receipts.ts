@@ -1,1 +1,25 @@
-export const receipts = {};
+export const receipts = {
+  title: 'Receipt',
+  scan: 'Scan receipt',
+  scanAgain: 'Scan again',
+  frame: 'Fit the whole receipt into the picture.',
+  shutter: 'Take photo',
+  reading: 'Reading the receipt…',
+  filled: 'Filled in from the receipt: {{found}}. Check it before you save.',
+  noTotal: 'No total was found, so enter the amount.',
+  offered: 'The receipt says {{found}}.',
+  use: 'Use this',
+  unreadable: 'Couldn’t read receipt, enter manually',
+  denied:
+    'The camera is not allowed. Allow it in the system settings, or enter the details manually.',
+  openSettings: 'Open settings',
+  failed:
+    'Couldn’t get a photo: the camera is unavailable or the file is not a picture. Try again, or enter the details manually.',
+  photo: 'Receipt photo',
+  view: 'Tap to view',
+  remove: 'Remove photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  gone: 'The photo is missing from this device.',
+  notOnTransfers: 'A transfer holds no receipt, so the photo will not be kept.',
+};

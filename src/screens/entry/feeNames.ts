@@ -1,0 +1,10 @@
+import type { TFunction } from 'i18next';
+import type { FeeNames } from '../../ledger/transferFees';
+import { LANGUAGES } from '../../locales';
+
+export function feeNames(t: TFunction): FeeNames {
+  return {
+    own: t('entry.fee.categoryName'),
+    known: LANGUAGES.map(({ texts }) => texts.entry.fee.categoryName),
+  };
+}
