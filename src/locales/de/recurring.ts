@@ -50,7 +50,7 @@ export const recurring = {
     more_one: '1 weiterer Termin',
     more_other: '{{count, number}} weitere Termine',
     automatic: 'Automatisch',
- asks: 'Mit Nachfrage',
+    asks: 'Mit Nachfrage',
     paused: 'Pausiert',
     archived: '{{account}} ist archiviert',
     ended: 'Beendet',
@@ -66,7 +66,8 @@ export const recurring = {
   skip: 'Auslassen',
   pause: 'Pausieren',
   resume: 'Fortsetzen',
-  confirmHint: 'Wird zum {{date}} gebucht. Ein geänderter Betrag gilt nur für diesen Termin.',
+  confirmHint:
+    'Wird zum {{date}} gebucht. Ein geänderter Betrag gilt nur für diesen Termin.',
   sent: 'Gesendeter Betrag',
   received: 'Erhaltener Betrag',
   fee: 'Gebühr',

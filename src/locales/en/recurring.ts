@@ -46,7 +46,7 @@ export const recurring = {
     more_one: '1 more waiting',
     more_other: '{{count, number}} more waiting',
     automatic: 'Automatic',
- asks: 'Asks first',
+    asks: 'Asks first',
     paused: 'Paused',
     archived: '{{account}} is archived',
     ended: 'Ended',

@@ -7,6 +7,7 @@ import type { FormSave } from './useFormSave';
 interface FormSheetProps {
   title: string;
   saving: FormSave;
+  saveLabel?: string;
   isDirty: boolean;
   onSave: () => void;
   onClose: () => void;
@@ -17,6 +18,7 @@ interface FormSheetProps {
 export function FormSheet({
   title,
   saving,
+  saveLabel,
   isDirty,
   onSave,
   onClose,
@@ -29,7 +31,12 @@ export function FormSheet({
       title={title}
       onClose={() => askToDiscard(isDirty, onClose)}
       footer={
-        <SaveButton saving={saving} onPress={onSave} testID="sheet-save" />
+        <SaveButton
+          saving={saving}
+          label={saveLabel}
+          onPress={onSave}
+          testID="sheet-save"
+        />
       }
     >
       {children}

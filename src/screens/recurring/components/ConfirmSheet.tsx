@@ -1,26 +1,18 @@
 import { type ReactElement, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../components/format/useFormats';
-import { AmountField } from '../../../components/forms/AmountField';
 import { AppText } from '../../../components/ui/AppText';
-import { Sheet } from '../../../components/ui/Sheet';
 import { currencyOf } from '../../../ledger/ledger';
 import { confirmPeriod } from '../../../ledger/schedule';
 import type { DueStatus } from '../../../ledger/scheduleStatus';
 import { useLedger } from '../../../state/LedgerProvider';
 import { currentInstant } from '../../../state/stamps';
-import { SaveButton } from '../../common/SaveButton';
-import { useAskToDiscard } from '../../common/useDiscardGuard';
+import { FormAmount } from '../../common/formFields';
+import { FormSheet } from '../../common/FormSheet';
 import { useFieldRules } from '../../common/useFieldRules';
 import { useFormSave } from '../../common/useFormSave';
 import { useQuickSave } from '../../common/useQuickSave';
-
-interface Amounts {
-  amount: string;
-  received: string;
-  fee: string;
-}
 
 interface ConfirmSheetProps {
   status: DueStatus;
@@ -35,10 +27,9 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   const formats = useFormats();
   const ledger = useLedger();
-  const { checkAmount, readAmount, writeAmount } = useFieldRules();
+  const { readAmount, writeAmount } = useFieldRules();
   const saving = useFormSave();
   const { offerUndo } = useQuickSave();
-  const askToDiscard = useAskToDiscard();
   const transfer = rule.kind === 'transfer' ? rule : null;
   const [[currency, toCurrency]] = useState<[string, string]>(() => [
     currencyOf(ledger, rule.accountId),
@@ -49,7 +40,7 @@ export function ConfirmSheet({
     control,
     handleSubmit,
     formState: { isDirty },
-  } = useForm<Amounts>({
+  } = useForm({
     defaultValues: {
       amount: writeAmount(rule.amountMinor, currency),
       received: writeAmount(transfer?.toAmountMinor ?? 0, toCurrency),
@@ -74,54 +65,45 @@ export function ConfirmSheet({
     }
   });
 
-  const amountField = (
-    name: keyof Amounts,
-    label: string,
-    unit: string,
-  ): ReactElement => (
-    <Controller
-      control={control}
-      name={name}
-      rules={{
-        validate: text => checkAmount(text, unit, { optional: name === 'fee' }),
-      }}
-      render={({ field, fieldState }) => (
-        <AmountField
-          {...field}
-          label={label}
-          currency={unit}
-          hero={name === 'amount' && !across}
-          error={fieldState.error?.message}
-          testID={`due-${name}`}
-        />
-      )}
-    />
-  );
-
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={rule.name}
-      onClose={() => askToDiscard(isDirty, onClose)}
-      footer={
-        <SaveButton
-          saving={saving}
-          label={t('recurring.confirm')}
-          onPress={submit}
-          testID="due-confirm"
-        />
-      }
+      saving={saving}
+      saveLabel={t('recurring.confirm')}
+      isDirty={isDirty}
+      onSave={submit}
+      onClose={onClose}
     >
       <AppText variant="detail" colour="muted">
         {t('recurring.confirmHint', { date: formats.dayLong(date) })}
       </AppText>
-      {amountField(
-        'amount',
-        t(across ? 'recurring.sent' : 'common.amount'),
-        currency,
+      <FormAmount
+        control={control}
+        name="amount"
+        label={t(across ? 'recurring.sent' : 'common.amount')}
+        currency={currency}
+        hero={!across}
+        testID="due-amount"
+      />
+      {across && (
+        <FormAmount
+          control={control}
+          name="received"
+          label={t('recurring.received')}
+          currency={toCurrency}
+          testID="due-received"
+        />
       )}
-      {across && amountField('received', t('recurring.received'), toCurrency)}
-      {transfer?.fee && amountField('fee', t('recurring.fee'), currency)}
-    </Sheet>
+      {transfer?.fee && (
+        <FormAmount
+          control={control}
+          name="fee"
+          rule={{ optional: true }}
+          label={t('recurring.fee')}
+          currency={currency}
+          testID="due-fee"
+        />
+      )}
+    </FormSheet>
   );
 }

@@ -65,7 +65,9 @@ function useWhen(status: RuleStatus): string {
       ? formats.dayShort(day)
       : formats.day(day);
   if (!('date' in status)) {
-    return t(`recurring.status.${status.state === 'ended' ? 'ended' : 'paused'}`);
+    return t(
+      `recurring.status.${status.state === 'ended' ? 'ended' : 'paused'}`,
+    );
   }
   if (status.date === today) {
     return t('recurring.status.dueToday');
