@@ -4,11 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../components/ui/confirm';
 import { useAppNavigation } from './routes';
 
+/** For a screen that would lose something other than input. */
+interface Wording {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
 /** Runs `leave` at once, or after asking if there is unsaved input. */
-export function useAskToDiscard(): (
-  isDirty: boolean,
-  leave: () => void,
-) => Promise<void> {
+export function useAskToDiscard(
+  wording?: Wording,
+): (isDirty: boolean, leave: () => void) => Promise<void> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   return async (isDirty, leave) => {
@@ -18,6 +25,7 @@ export function useAskToDiscard(): (
       confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('common.discard.keep'),
       destructive: true,
+      ...wording,
     };
     if (!isDirty || (await confirm(question))) {
       leave();
@@ -26,9 +34,12 @@ export function useAskToDiscard(): (
 }
 
 /** Asks before a screen with unsaved input closes. Returns the way to close it without asking. */
-export function useDiscardGuard(isDirty: boolean): () => void {
+export function useDiscardGuard(
+  isDirty: boolean,
+  wording?: Wording,
+): () => void {
   const navigation = useAppNavigation();
-  const askToDiscard = useAskToDiscard();
+  const askToDiscard = useAskToDiscard(wording);
   const finished = useRef(false);
   usePreventRemove(isDirty, ({ data }) =>
     askToDiscard(!finished.current, () => navigation.dispatch(data.action)),

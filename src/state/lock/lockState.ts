@@ -2,10 +2,11 @@ import { NO_TRIES, type Secret, type Tries } from './keeper';
 
 /**
  * `unreadable`: there is a lock record, but it cannot be read.
+ * `secretGone`: the keystore has lost the key that checks the PIN.
  * `recovering`: the recovery code was right, and a new PIN opens the app.
  */
 export type LockStatus =
-  'loading' | 'unreadable' | 'locked' | 'recovering' | 'open';
+  'loading' | 'unreadable' | 'locked' | 'secretGone' | 'recovering' | 'open';
 
 export interface LockState {
   status: LockStatus;

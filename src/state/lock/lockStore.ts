@@ -18,8 +18,6 @@ import { isInSystemUi, SYSTEM_UI_LIMIT_MS, whileInSystemUi } from './systemUi';
 
 /** Whether the app is locked, and all that changes it. A change that cannot be stored rejects. */
 export class LockStore {
-  /** Immediate until the ledger's setting is known. */
-  delaySec = 0;
   private state = LOADING;
   private lockAfter: number | null = null;
   private readonly listeners = new Set<() => void>();
@@ -63,7 +61,9 @@ export class LockStore {
       const verdict = await this.keeper.attempt('pin', credentials =>
         this.device.verifyPin(pin, credentials),
       );
-      this.publish(verdict === 'match' ? { status: 'open' } : {});
+      if (verdict === 'match' || verdict === 'secretGone') {
+        this.publish({ status: verdict === 'match' ? 'open' : 'secretGone' });
+      }
       return verdict;
     });
   }
@@ -122,8 +122,7 @@ export class LockStore {
 
   async removePin(): Promise<void> {
     await this.amend(async () => null);
-    // The PIN is off either way, and a key that is left over opens nothing.
-    await this.inTurn(() => this.device.erase()).catch(() => undefined);
+    await this.inTurn(() => this.eraseKeys());
   }
 
   /** Turns biometrics on if the prompt then accepts the user, and says whether it did. */
@@ -145,33 +144,46 @@ export class LockStore {
   /** Removes the lock without a PIN. Only for a reset, once the data is gone. */
   erase(): Promise<void> {
     return this.inTurn(async () => {
-      await this.device.erase();
       await this.keeper.commit(null);
+      await this.eraseKeys();
       this.publish({ status: 'open' });
     });
   }
 
-  leave(): void {
+  /** Goes back to asking for the PIN. */
+  lock(): void {
+    this.update({ status: 'locked' });
+  }
+
+  leave(delaySec: number): void {
     const isExempt = isInSystemUi();
     const allowed = Math.max(
-      this.delaySec * 1000,
+      delaySec * 1000,
       isExempt ? SYSTEM_UI_LIMIT_MS : 0,
     );
     // Timers stop in the background, so the time is compared on return.
     this.lockAfter ??= this.device.steadyNow() + allowed;
     this.update({ away: this.state.hasPin && !isExempt });
     if (this.state.status === 'recovering') {
-      this.update({ status: 'locked' });
+      this.lock();
     }
     void this.inTurn(() => this.keeper.resave());
   }
 
   comeBack(): void {
     const isOverdue = this.device.steadyNow() >= (this.lockAfter ?? Infinity);
-    const locks = isOverdue && this.state.hasPin;
+    const { hasPin, status } = this.state;
+    if (isOverdue && hasPin && status !== 'secretGone') {
+      this.lock();
+    }
     this.lockAfter = null;
-    this.update({ away: false, ...(locks && { status: 'locked' }) });
+    this.update({ away: false });
     void this.inTurn(() => this.keeper.resave());
+  }
+
+  /** A key that is left over opens nothing, so a failing keystore must not hold things up. */
+  private eraseKeys(): Promise<void> {
+    return this.device.erase().catch(() => undefined);
   }
 
   private hash(pin: string): ReturnType<SecureLock['hashPin']> {
