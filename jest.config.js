@@ -15,9 +15,6 @@ const nativePackages = [
   '@shopify',
   '@notifee',
   '@dr.pogodin',
-  'victory-native',
-  'd3-',
-  'internmap',
   'nanoid',
   'standard-navigation',
 ];

@@ -24,10 +24,6 @@ export default defineConfig({
         replacement: 'react-native-web-linear-gradient',
       },
       {
-        find: /^victory-native$/,
-        replacement: here('node_modules/victory-native/src/index.ts'),
-      },
-      {
         find: /^(@react-native\/assets-registry\/registry|react-native\/Libraries\/Image\/AssetRegistry)$/,
         replacement: 'react-native-web/dist/modules/AssetRegistry',
       },

@@ -6,7 +6,7 @@ const root = path.join(import.meta.dirname, '..');
 const cacheFolder = path.join(root, '.cache/worklets');
 
 const appOrAnimatedLibrary =
-  /^(?!.*\/node_modules\/).*\.tsx?$|\/node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@shopify\/react-native-skia|victory-native)\/.*\.(js|tsx?)$/;
+  /^(?!.*\/node_modules\/).*\.tsx?$|\/node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@shopify\/react-native-skia)\/.*\.(js|tsx?)$/;
 
 // A directive, or a call whose callbacks the Babel plugin turns into worklets.
 const holdsWorklets =
