@@ -35,7 +35,7 @@ export function ColumnChart(props: ColumnChartProps): ReactElement {
     });
     if (isStack && figures.length !== 1) {
       const value = money(sum(column.values), currency);
-      figures.push({ label: t('charts.total'), colour: 'text', value });
+      figures.push({ label: t('common.total'), colour: 'text', value });
     }
     if (mark && typeof column.mark === 'number') {
       const value = money(column.mark, currency);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { addToDay, type Day } from '../../ledger/calendar';
+import { addToDay, type Day, monthOf } from '../../ledger/calendar';
 import { colours, radius, space, tint } from '../../theme';
 import { useFormats } from '../format/useFormats';
 import { AppText } from '../ui/AppText';
@@ -45,10 +45,14 @@ export function HeatMap({
   const values = days.map(({ value }) => value);
   const fills = [colours.raised, ...STRENGTHS.map(part => tint(colour, part))];
 
+  const straddles = new Set(days.map(({ day }) => monthOf(day))).size > 1;
+
   function cell({ day, value }: HeatDay): ReactElement {
     const level = heatLevel(value, values);
     const isAhead = day > today && level === 0;
     const strongInk = level === STRENGTHS.length ? 'onAccent' : 'text';
+    const ink = level === 0 ? 'muted' : strongInk;
+    const opensMonth = day === days[0]?.day || day.endsWith('-01');
     return (
       <Touchable
         key={day}
@@ -67,11 +71,12 @@ export function HeatMap({
             day === today && styles.today,
           ]}
         >
-          <AppText
-            variant="label"
-            colour={level === 0 ? 'muted' : strongInk}
-            maxFontSizeMultiplier={1.5}
-          >
+          {straddles && opensMonth && (
+            <AppText variant="caption" colour={ink} maxFontSizeMultiplier={1.2}>
+              {formats.monthShort(monthOf(day))}
+            </AppText>
+          )}
+          <AppText variant="label" colour={ink} maxFontSizeMultiplier={1.5}>
             {formats.number(Number(day.slice(8)))}
           </AppText>
         </View>

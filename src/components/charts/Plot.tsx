@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -59,6 +59,7 @@ export function Plot({
   const { t } = useTranslation();
   const [fullWidth, setFullWidth] = useState(0);
   const [touchedId, setTouchedId] = useState<string>();
+  const wasDragged = useRef(false);
   const axis = useValueAxis(ticks, currency);
   const width = fullWidth - axis.width;
   const scale = scaleOf(ticks, readings.length, width, height);
@@ -70,11 +71,21 @@ export function Plot({
     runOnJS: true,
     activeOffsetX: [-DRAG_SLOP, DRAG_SLOP],
     failOffsetY: [-DRAG_SLOP, DRAG_SLOP],
-    onUpdate: ({ x }) =>
-      setTouchedId(readings[stepAt(scale, readings.length, x)]?.id),
+    onBegin: () => {
+      wasDragged.current = false;
+    },
+    onUpdate: ({ x }) => {
+      wasDragged.current = true;
+      setTouchedId(readings[stepAt(scale, readings.length, x)]?.id);
+    },
   });
 
   function press(id: string): void {
+    // A mouse drag ends with a click on the step where it began.
+    if (wasDragged.current) {
+      wasDragged.current = false;
+      return;
+    }
     setTouchedId(onPress || id === touchedId ? undefined : id);
     onPress?.(id);
   }

@@ -1,6 +1,5 @@
 export const charts = {
   figure: '{{label}}: {{value}}',
-  total: 'Gesamt',
   less: 'Weniger',
   more: 'Mehr',
   thousands: '\u00a0Tsd.',

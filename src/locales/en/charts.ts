@@ -1,6 +1,5 @@
 export const charts = {
   figure: '{{label}}: {{value}}',
-  total: 'Total',
   less: 'Less',
   more: 'More',
   // These follow a number on an axis, as in 1.2k.
