@@ -1,0 +1,126 @@
+import type { Backup } from '../../formats/backup/read';
+import { PHOTO_FOLDER, photoPathOf } from '../../formats/backup/receipts';
+import type { Ledger } from '../../ledger/ledger';
+import type { FileStore } from '../../services/files/types';
+import { type Watcher, watchStretch } from '../../services/runSteps';
+import { type LedgerStore, openLedgerStore } from '../ledgerStore';
+import { importPhotos, sweepPhotos } from '../photos';
+import { currentDay, currentInstant, newId } from '../stamps';
+import { DAMAGED_FOLDER, setStoreAside } from '../storage/setAside';
+import {
+  keepOnlySafetyCopy,
+  SAFETY_FOLDER,
+  writeSafetyCopy,
+} from './safetyCopy';
+
+/** A file's backup, or the safety copy, which is none and so brings the time of the last real one. */
+export type Restorable = Backup & { lastBackupAt?: string | null };
+
+/** Once it has begun, a restore cannot be cancelled. */
+type Progress = Pick<Watcher, 'onProgress'>;
+
+function withPhotosMoved(
+  months: Ledger['months'],
+  moved: ReadonlyMap<string, string>,
+): Ledger['months'] {
+  if (moved.size === 0) {
+    return months;
+  }
+  return Object.fromEntries(
+    Object.entries(months).map(([month, entries]) => [
+      month,
+      entries.map(entry => {
+        const receiptImagePath = moved.get(photoPathOf(entry) ?? '');
+        return receiptImagePath ? { ...entry, receiptImagePath } : entry;
+      }),
+    ]),
+  );
+}
+
+function lastBackupOf({ lastBackupAt, exportedAt }: Restorable): string | null {
+  if (lastBackupAt !== undefined) {
+    return lastBackupAt;
+  }
+  // A date in the future would silence the reminder until then.
+  const made = new Date(exportedAt);
+  return made < new Date() ? made.toISOString() : currentInstant();
+}
+
+async function prepare(
+  files: FileStore,
+  current: Ledger,
+  backup: Restorable,
+  progress: Progress,
+): Promise<Ledger> {
+  const { firstRunDone, offerPin } = current.device;
+  const safetyCopy = firstRunDone
+    ? await writeSafetyCopy(files, current, watchStretch(progress, 0, 0.4))
+    : null;
+  const moved = await importPhotos(
+    files,
+    backup.photos,
+    watchStretch(progress, 0.4, 0.7).onProgress,
+  );
+  progress.onProgress?.(0.7);
+  return {
+    ...backup.ledger,
+    months: withPhotosMoved(backup.ledger.months, moved),
+    device: {
+      ...backup.ledger.device,
+      firstRunDone: true,
+      offerPin: offerPin || !firstRunDone,
+      lastBackupAt: lastBackupOf(backup),
+      safetyCopy,
+    },
+  };
+}
+
+/** Removes what the restore replaced or, if it failed, what it had begun to write. */
+async function tidyUp(store: LedgerStore): Promise<void> {
+  await store
+    .replace(async ledger => {
+      await keepOnlySafetyCopy(store.files, ledger.device.safetyCopy);
+      return ledger;
+    })
+    // The next restore tidies up again.
+    .catch(() => undefined);
+  await sweepPhotos(store);
+}
+
+/** Replaces everything in one commit. The safety copy and the photos are on disk before it. */
+export async function restoreBackup(
+  store: LedgerStore,
+  backup: Restorable,
+  progress: Progress = {},
+): Promise<void> {
+  try {
+    await store.replace(current =>
+      prepare(store.files, current, backup, progress),
+    );
+  } finally {
+    await tidyUp(store);
+  }
+}
+
+/** Restores where no store opens. The old one's files, photos and safety copy are moved aside and kept. */
+export async function restoreOverDamage(
+  files: FileStore,
+  backup: Restorable,
+  progress: Progress = {},
+): Promise<void> {
+  await setStoreAside(files);
+  for (const folder of [PHOTO_FOLDER, SAFETY_FOLDER]) {
+    for (const name of await files.list(folder)) {
+      await files.move(
+        `${folder}/${name}`,
+        `${DAMAGED_FOLDER}/${name}.${newId()}`,
+      );
+    }
+  }
+  const store = await openLedgerStore(files, currentDay());
+  try {
+    await restoreBackup(store, backup, progress);
+  } finally {
+    await store.close();
+  }
+}
