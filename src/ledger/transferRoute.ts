@@ -1,7 +1,6 @@
+import { isLiability } from './accounts';
 import { findById, type Ledger } from './ledger';
-import type { Account, AccountType } from './schema';
-
-const OWED_TYPES: readonly AccountType[] = ['card', 'debt', 'loan'];
+import type { Account } from './schema';
 
 export interface Route {
   fromId: string | null;
@@ -9,7 +8,7 @@ export interface Route {
 }
 
 export function canBePaidOff({ type }: Account): boolean {
-  return OWED_TYPES.includes(type);
+  return type === 'card' || isLiability(type);
 }
 
 /**

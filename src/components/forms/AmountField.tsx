@@ -22,7 +22,12 @@ import { boxStyle, fieldStyles, inputLook } from './fieldStyles';
 import { useFocus } from './useFocus';
 
 interface AmountFieldProps
-  extends FieldProps, Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+  extends
+    FieldProps,
+    Pick<
+      TextInputProps,
+      'autoFocus' | 'onSubmitEditing' | 'selectTextOnFocus'
+    > {
   /** The text as typed. `parseAmount` reads it. */
   value: string;
   onChange: (text: string) => void;

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import type { Action } from '../ui/action';
 import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import type { IconName } from '../ui/Icon';
 import { TextLink } from '../ui/TextLink';
-import { useAnnouncement } from '../ui/useAnnouncement';
+import { FieldError } from './FieldError';
 
 export interface FieldProps {
   label: string;
@@ -27,7 +27,6 @@ export function Field({
   testID,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
-  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.heading}>
@@ -37,20 +36,7 @@ export function Field({
         {action && <TextLink {...action} />}
       </View>
       {children}
-      {error ? (
-        <View style={styles.error}>
-          <Icon name="alert-circle" size={16} colour="danger" />
-          <AppText
-            variant="detail"
-            colour="danger"
-            role="alert"
-            testID={testID && `${testID}-error`}
-            style={styles.text}
-          >
-            {error}
-          </AppText>
-        </View>
-      ) : null}
+      <FieldError error={error} testID={testID} />
       {hint && !error ? (
         <AppText variant="detail" colour="muted">
           {hint}
@@ -69,6 +55,5 @@ const styles = StyleSheet.create({
     gap: space.md,
     zIndex: 1,
   },
-  error: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
   text: { flex: 1 },
 });

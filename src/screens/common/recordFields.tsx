@@ -1,6 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Option } from '../../components/forms/OptionList';
 import { SelectField } from '../../components/forms/SelectField';
+import type { Action } from '../../components/ui/action';
 import type { CategoryKind } from '../../ledger/schema';
 import { AccountSheet } from './AccountSheet';
 import { CategorySheet } from './CategorySheet';
@@ -13,36 +15,53 @@ interface RecordFieldProps {
   detail?: string;
   error?: string;
   hint?: string;
+  placeholder?: string;
   testID?: string;
 }
 
-/** Offers the accounts that are not archived, and the chosen one even if it is. */
+interface AccountChoice {
+  options: Option[];
+  create: Action;
+  /** The form that `create` opens. */
+  sheet: ReactNode;
+}
+
+/** Offers the accounts that are not archived, the chosen one even if it is, and a new one. */
+export function useAccountChoice(
+  value: string | null,
+  onChange: (id: string) => void,
+): AccountChoice {
+  const { t } = useTranslation();
+  const [creating, setCreating] = useState(false);
+  return {
+    options: useAccountOptions(({ id, archived }) => !archived || id === value),
+    create: {
+      label: t('pickers.newAccount'),
+      onPress: () => setCreating(true),
+    },
+    sheet: creating && (
+      <AccountSheet
+        onSaved={({ id }) => onChange(id)}
+        onClose={() => setCreating(false)}
+      />
+    ),
+  };
+}
+
 export function AccountField({
   label,
   ...field
 }: RecordFieldProps): ReactElement {
   const { t } = useTranslation();
-  const [creating, setCreating] = useState(false);
-  const options = useAccountOptions(
-    ({ id, archived }) => !archived || id === field.value,
-  );
+  const { sheet, ...choice } = useAccountChoice(field.value, field.onChange);
   return (
     <>
       <SelectField
         label={label ?? t('common.account')}
-        options={options}
-        create={{
-          label: t('pickers.newAccount'),
-          onPress: () => setCreating(true),
-        }}
+        {...choice}
         {...field}
       />
-      {creating && (
-        <AccountSheet
-          onSaved={({ id }) => field.onChange(id)}
-          onClose={() => setCreating(false)}
-        />
-      )}
+      {sheet}
     </>
   );
 }

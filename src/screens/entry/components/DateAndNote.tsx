@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DateField } from '../../../components/forms/DateField';
+import { TextField } from '../../../components/forms/TextField';
+import { Row } from '../../../components/ui/Row';
+import { MAX_LENGTH, transactionSchema } from '../../../ledger/schema';
+import { useFieldRules } from '../../common/useFieldRules';
+import type { SectionProps } from './sectionProps';
+
+/** What a date needs at the normal text size. */
+const COLUMN_WIDTH = 160;
+/** A longer note gets a line of its own. */
+const SHORT_NOTE = 18;
+
+export function DateAndNote({
+  values: { date, note },
+  onChange,
+}: Pick<SectionProps, 'values' | 'onChange'>): ReactElement {
+  const { t } = useTranslation();
+  const rules = useFieldRules();
+  const basis = { flexBasis: COLUMN_WIDTH * useWindowDimensions().fontScale };
+  const tooLong = rules.check(transactionSchema.shape.note, note.trim());
+  return (
+    <Row wrap align="flex-start">
+      <View style={[styles.column, basis]}>
+        <DateField
+          label={t('common.date')}
+          testID="entry-date"
+          value={date}
+          onChange={day => onChange({ date: day })}
+        />
+      </View>
+      <View
+        style={[styles.column, note.length > SHORT_NOTE ? styles.wide : basis]}
+      >
+        <TextField
+          label={t('common.note')}
+          placeholder={t('entry.optional')}
+          testID="note"
+          error={tooLong && t('entry.noteTooLong', { max: MAX_LENGTH.note })}
+          value={note}
+          onChange={text => onChange({ note: text })}
+        />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, flexShrink: 1 },
+  wide: { flexBasis: '100%' },
+});

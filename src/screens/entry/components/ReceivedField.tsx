@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountField } from '../../../components/forms/AmountField';
+import { useFieldRules } from '../../common/useFieldRules';
+import type { TransferPartProps } from './transferPartProps';
+
+/** What arrives in another currency. It shows the stored rate's suggestion until something is typed. */
+export function ReceivedField({
+  currency,
+  value: { received },
+  reading: { suggestion, toAmountMinor },
+  onChange,
+  showErrors,
+}: TransferPartProps & { currency: string }): ReactElement {
+  const { t } = useTranslation();
+  const rules = useFieldRules();
+  const text = received ?? suggestion;
+  const suggests = received === null && suggestion !== '';
+  const differs =
+    suggestion !== '' &&
+    rules.readAmount(suggestion, currency) !== toAmountMinor;
+  const backToSuggestion = {
+    label: t('entry.rate.useStored'),
+    testID: 'transfer-use-rate',
+    onPress: () => onChange({ received: null }),
+  };
+  return (
+    <AmountField
+      label={t('entry.received')}
+      testID="transfer-received"
+      currency={currency}
+      hint={suggests ? t('entry.rate.suggested') : undefined}
+      action={differs ? backToSuggestion : undefined}
+      error={showErrors ? rules.checkAmount(text, currency) : undefined}
+      selectTextOnFocus={suggests}
+      value={text}
+      onChange={typed => onChange({ received: typed })}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../../components/format/useFormats';
+import type { Change } from '../../../ledger/changes';
+import type { Entry } from '../../../ledger/entries';
+import { findById, type Ledger } from '../../../ledger/ledger';
+import { endsBeforeStart } from '../../../ledger/scheduleDates';
+import { type CategoryKind, transactionSchema } from '../../../ledger/schema';
+import {
+  addTransaction,
+  editTransaction,
+} from '../../../ledger/transactionEdits';
+import { addTransfer, editTransfer } from '../../../ledger/transferEdits';
+import { currentDay, currentInstant, newId } from '../../../state/stamps';
+import { useFieldRules } from '../../common/useFieldRules';
+import type { EntryValues } from '../entryValues';
+import { feeNames } from '../feeNames';
+import { readTransfer } from '../transferValues';
+
+export type EntryPlan = (ledger: Ledger, photoPath: string | null) => Change;
+
+/** Turns the form's values into the change that saves them; null while a field is missing or wrong. */
+export function useEntryPlan(
+  shown: Ledger,
+  stored: Entry | undefined,
+): (values: EntryValues) => EntryPlan | null {
+  const { t } = useTranslation();
+  const { locale } = useFormats();
+  const rules = useFieldRules();
+  // Made once, so that a retry cannot add the entry twice.
+  const [id] = useState(() => stored?.id ?? newId());
+
+  function planTransfer(values: EntryValues, note: string): EntryPlan | null {
+    const { date, keepRate, repeat } = values;
+    const { terms } = readTransfer(shown, values, locale);
+    if (!terms || (repeat && endsBeforeStart({ ...repeat, startDate: date }))) {
+      return null;
+    }
+    const draft = { ...terms, id, date, note, keepRate };
+    const moment = { today: currentDay(), now: currentInstant() };
+    return ledger =>
+      stored
+        ? editTransfer(ledger, stored, draft, moment.now, feeNames(t))
+        : addTransfer(ledger, draft, moment, feeNames(t), repeat);
+  }
+
+  function planTransaction(
+    { accountId, categoryIds, amount, date }: EntryValues,
+    kind: CategoryKind,
+    note: string,
+  ): EntryPlan | null {
+    const account = findById(shown.accounts, accountId);
+    const categoryId = categoryIds[kind];
+    const amountMinor = account && rules.readAmount(amount, account.currency);
+    if (!account || !categoryId || !amountMinor) {
+      return null;
+    }
+    const fields = { id, kind, categoryId, amountMinor, date, note };
+    return (ledger, receiptImagePath) => {
+      const draft = { ...fields, accountId: account.id, receiptImagePath };
+      return stored
+        ? editTransaction(ledger, stored, draft, currentInstant())
+        : addTransaction(draft, currentInstant());
+    };
+  }
+
+  return values => {
+    const note = values.note.trim();
+    if (rules.check(transactionSchema.shape.note, note)) {
+      return null;
+    }
+    return values.type === 'transfer'
+      ? planTransfer(values, note)
+      : planTransaction(values, values.type, note);
+  };
+}
