@@ -5,7 +5,8 @@ import {
   noonOf,
 } from '../ledger/calendar';
 import { remember } from '../ledger/memo';
-import { formatMoney } from '../ledger/money';
+import { decimalMarkOf, formatMoney } from '../ledger/money';
+import type { ExchangeRate } from '../ledger/schema';
 
 interface Sign {
   /** Gives a positive value a plus. */
@@ -19,6 +20,8 @@ export interface Formats {
   /** 12.5 reads "12.5%". One decimal at most. */
   percent: (percent: number, sign?: Sign) => string;
   number: (value: number) => string;
+  /** 1 EUR = 1.0875 USD, with every digit that was typed. */
+  rate: (rate: Omit<ExchangeRate, 'updatedAt'>) => string;
   /** Jan 6, 2027 */
   day: (day: Day) => string;
   /** Jan 6 */
@@ -94,6 +97,8 @@ function buildFormats(locale: string): Formats {
       formatMoney(minor, currency, locale, sign),
     percent: percentFormat(locale),
     number: value => numbers.format(value),
+    rate: ({ base, ratePerBase, currency }) =>
+      `1 ${base} = ${ratePerBase.replace('.', decimalMarkOf(locale))} ${currency}`,
     day,
     dayShort,
     dayLong: dayFormat(locale, {

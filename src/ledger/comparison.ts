@@ -1,6 +1,12 @@
-import type { Day } from './calendar';
+import type { Day, DayRange } from './calendar';
 import { getById, type Ledger } from './ledger';
-import { type Comparison, comparisonOf, type Period } from './periods';
+import {
+  type Comparison,
+  comparisonOf,
+  type Period,
+  rangeOf,
+  shiftPeriod,
+} from './periods';
 import type { Category, CategoryKind } from './schema';
 import { type CategoryTotal, type Totals, totalsOf } from './totals';
 import { type Gaps, hasGaps } from './valuation';
@@ -55,6 +61,14 @@ function figureOf(totals: Totals, categoryId: string): Figure {
       gaps,
     }
   );
+}
+
+/** The days that an overview reads: its period and the one before. */
+export function rangeRead(period: Period, startDay: number): DayRange {
+  return {
+    from: rangeOf(shiftPeriod(period, -1), startDay).from,
+    to: rangeOf(period, startDay).to,
+  };
 }
 
 /** How a period differs from the one before. One that has not begun differs in nothing. */

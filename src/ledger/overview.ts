@@ -23,13 +23,16 @@ export interface Portion {
   count: number;
 }
 
-export interface OverviewRow extends Portion {
+export interface CategoryPortion extends Portion {
   category: Category;
-  /** Null when there is nothing, or nothing complete, to compare. */
-  change: Difference | null;
   budget: BudgetStatus | null;
   /** Of the amount and the limit together. */
   gaps: Gaps;
+}
+
+export interface OverviewRow extends CategoryPortion {
+  /** Null when there is nothing, or nothing complete, to compare. */
+  change: Difference | null;
 }
 
 export interface Overview {
@@ -107,6 +110,37 @@ export function ratesBehind(
   return ratesUsed(new Set(currencies), baseCurrency, ledger.exchangeRates);
 }
 
+/** Every category with entries or a limit, largest first. It reads no other period. */
+export function categoryRows(
+  ledger: Ledger,
+  scope: OverviewScope,
+): CategoryPortion[] {
+  const { period, kind, accountIds } = scope;
+  const range = rangeOf(period, ledger.settings.monthStartDay);
+  const spent = totalsOf(ledger, { range, accountIds }).categories.filter(
+    total => total.kind === kind,
+  );
+  const budgets = limitsApply(scope) ? budgetStatuses(ledger, period) : [];
+  const ids = new Set([...spent, ...budgets].map(item => item.categoryId));
+  const rows = [...ids].map(id => {
+    const total = spent.find(item => item.categoryId === id);
+    const budget = budgets.find(item => item.categoryId === id) ?? null;
+    return {
+      category: getById(ledger.categories, id),
+      amountMinor: total?.amountMinor ?? 0,
+      count: total?.count ?? 0,
+      budget,
+      gaps: mergeGaps([total?.gaps ?? {}, budget?.gaps ?? {}]),
+    };
+  });
+  rows.sort(
+    (a, b) =>
+      b.amountMinor - a.amountMinor ||
+      compareText(a.category.name, b.category.name),
+  );
+  return withShares(rows);
+}
+
 /** One period's expenses or income by category. It also reads the period before. */
 export function overviewOf(
   ledger: Ledger,
@@ -117,32 +151,17 @@ export function overviewOf(
   const range = rangeOf(period, ledger.settings.monthStartDay);
   const totals = totalsOf(ledger, { range, accountIds });
   const differences = differencesOf(ledger, scope, today);
-  const spent = totals.categories.filter(total => total.kind === kind);
-  const budgets = limitsApply(scope) ? budgetStatuses(ledger, period) : [];
-  const ids = new Set([...spent, ...budgets].map(item => item.categoryId));
-  const rows = [...ids].map(id => {
-    const total = spent.find(item => item.categoryId === id);
-    const budget = budgets.find(item => item.categoryId === id) ?? null;
-    return {
-      category: getById(ledger.categories, id),
-      amountMinor: total?.amountMinor ?? 0,
-      count: total?.count ?? 0,
-      change:
-        differences.categories.find(item => item.category.id === id) ?? null,
-      budget,
-      gaps: mergeGaps([total?.gaps ?? {}, budget?.gaps ?? {}]),
-    };
-  });
-  rows.sort(
-    (a, b) =>
-      b.amountMinor - a.amountMinor ||
-      compareText(a.category.name, b.category.name),
-  );
+  const rows = categoryRows(ledger, scope).map(row => ({
+    ...row,
+    change:
+      differences.categories.find(item => item.category === row.category) ??
+      null,
+  }));
   return {
     range,
     totalMinor: totals[kind],
     count: sum(rows.map(row => row.count)),
-    rows: withShares(rows),
+    rows,
     differences,
     rates: ratesBehind(ledger, scope),
     gaps: totals.gaps[kind],

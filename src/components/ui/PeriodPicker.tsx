@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { DayRange } from '../../ledger/calendar';
+import { type DayRange, isDay } from '../../ledger/calendar';
 import {
   changePeriodKind,
   type Period,
   type PeriodKind,
+  rangeOf,
   shiftPeriod,
 } from '../../ledger/periods';
 import { usePeriodLabel } from '../format/usePeriodLabel';
@@ -42,6 +43,15 @@ export function PeriodPicker({
     }
   }
 
+  function step(steps: number): void {
+    const next = shiftPeriod(period, steps);
+    const { from, to } = rangeOf(next, startDay);
+    // A long custom range is few steps from the ends of the calendar.
+    if (isDay(from) && isDay(to)) {
+      onChange(next);
+    }
+  }
+
   return (
     <Stack gap="sm">
       <Segments
@@ -55,18 +65,13 @@ export function PeriodPicker({
         value={allTime?.value ? 'all' : period.kind}
         onChange={chooseKind}
       />
-      {!allTime?.value &&
-        (period.kind === 'custom' ? (
-          <RangeFields
-            range={period}
-            onChange={range => onChange({ kind: 'custom', ...range })}
-          />
-        ) : (
-          <PeriodStepper
-            {...labels}
-            onStep={steps => onChange(shiftPeriod(period, steps))}
-          />
-        ))}
+      {!allTime?.value && period.kind === 'custom' && (
+        <RangeFields
+          range={period}
+          onChange={range => onChange({ kind: 'custom', ...range })}
+        />
+      )}
+      {!allTime?.value && <PeriodStepper {...labels} onStep={step} />}
     </Stack>
   );
 }

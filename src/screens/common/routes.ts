@@ -5,7 +5,7 @@ import type {
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import * as z from 'zod';
-import { isDay, type Month } from '../../ledger/calendar';
+import { type Day, isDay, type Month } from '../../ledger/calendar';
 import type { EntryType } from '../../ledger/entries';
 import type { CategoryKind } from '../../ledger/schema';
 
@@ -64,7 +64,8 @@ export type StackRoutes = {
   Rate: { currency?: string; base?: string } | undefined;
   Spending: Scoped | undefined;
   Category: Scoped & { id: string };
-  SpendingEntries: Scoped;
+  /** A column goes by its first day. With neither it nor a day, the whole period. */
+  SpendingEntries: (Scoped & { column?: Day; day?: Day }) | undefined;
   Recurring: undefined;
   Rule: { id: string; kind?: EntryType };
   Export: (Scoped & { format?: 'csv' | 'pdf' | 'json' }) | undefined;

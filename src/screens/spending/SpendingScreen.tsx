@@ -1,5 +1,39 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PeriodPicker } from '../../components/ui/PeriodPicker';
+import { PushedScreen } from '../../components/ui/PushedScreen';
+import type { OverviewScope } from '../../ledger/comparison';
+import { useSettings } from '../../state/LedgerProvider';
+import { useCurrentMonth } from '../../state/useToday';
+import { useAppNavigation, useParams } from '../common/routes';
+import { FilteredOverview } from './components/FilteredOverview';
+import { readScope, toViewScope } from './scope';
 
-export function SpendingScreen(): ReactElement | null {
-  return null;
+export function SpendingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { monthStartDay } = useSettings();
+  const { period, kind, accountIds } = readScope(
+    useParams<'Spending'>()?.scope,
+    useCurrentMonth(),
+  );
+  const scope = { period, kind, accountIds };
+
+  // The route holds the scope, so that a browser's reload keeps it.
+  function show(next: OverviewScope): void {
+    navigation.setParams({ scope: toViewScope(next) });
+  }
+
+  return (
+    <PushedScreen
+      title={t(kind === 'income' ? 'spending.kind.income' : 'spending.title')}
+    >
+      <PeriodPicker
+        period={period}
+        startDay={monthStartDay}
+        onChange={next => show({ ...scope, period: next })}
+      />
+      <FilteredOverview scope={scope} onChange={show} />
+    </PushedScreen>
+  );
 }

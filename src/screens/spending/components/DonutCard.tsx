@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/ui/Card';
+import { Divider } from '../../../components/ui/Divider';
+import { IconBadge } from '../../../components/ui/IconBadge';
+import { IconButton } from '../../../components/ui/IconButton';
+import { ListRow } from '../../../components/ui/ListRow';
+import type { OverviewScope } from '../../../ledger/comparison';
+import { findById } from '../../../ledger/ledger';
+import type { Overview } from '../../../ledger/overview';
+import { useLedgerPart } from '../../../state/LedgerProvider';
+import { space } from '../../../theme';
+import { useAppNavigation } from '../../common/routes';
+import type { Slice } from '../hooks/useSlices';
+import { toViewScope } from '../scope';
+import { CategoryDonut } from './CategoryDonut';
+import { ChangeSummary } from './ChangeSummary';
+
+interface DonutCardProps {
+  overview: Overview;
+  scope: OverviewScope;
+  selected: Slice | undefined;
+  onSelect: (id: string | null) => void;
+  onOpen: (slice: Slice) => void;
+}
+
+/** The donut, over the total's change. A selected slice brings its way in here, as its row may be far below. */
+export function DonutCard({
+  overview,
+  scope,
+  selected,
+  onSelect,
+  onOpen,
+}: DonutCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const category = useLedgerPart(ledger =>
+    findById(ledger.categories, selected?.id),
+  );
+  const { differences, rows } = overview;
+  return (
+    <Card>
+      <CategoryDonut
+        overview={overview}
+        kind={scope.kind}
+        selectedId={selected?.id}
+        onSelect={onSelect}
+        testID="spending-donut"
+        totalTestID="spending-total"
+      />
+      {selected && (
+        <View style={[styles.corner, styles.left]}>
+          <IconButton
+            icon="close"
+            colour="muted"
+            label={t('spending.showAll')}
+            onPress={() => onSelect(null)}
+            testID="selection-clear"
+          />
+        </View>
+      )}
+      {rows.length > 0 && (
+        <View style={[styles.corner, styles.right]}>
+          <IconButton
+            icon="share-outline"
+            colour="accent"
+            label={t('spending.export')}
+            onPress={() =>
+              navigation.navigate('Export', {
+                scope: toViewScope({
+                  ...scope,
+                  categoryIds: selected?.categoryIds,
+                }),
+              })
+            }
+            testID="spending-export"
+          />
+        </View>
+      )}
+      {(selected || differences.total) && <Divider />}
+      {selected ? (
+        <View style={styles.opener}>
+          <ListRow
+            title={selected.label}
+            subtitle={t('common.entries', { count: selected.count })}
+            leading={
+              <IconBadge
+                icon={category?.icon ?? 'ellipsis-horizontal'}
+                colour={category?.colour ?? 'muted'}
+              />
+            }
+            chevron
+            label={t('spending.open', { name: selected.label })}
+            onPress={() => onOpen(selected)}
+            testID="selection-open"
+          />
+        </View>
+      ) : (
+        differences.total && (
+          <ChangeSummary
+            change={differences.total}
+            scope={scope}
+            comparison={differences}
+          />
+        )
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: space.xs },
+  left: { left: space.xs },
+  right: { right: space.xs },
+  // As tall as the summary that it replaces, so that the list stays under the thumb.
+  opener: { marginVertical: -(space.sm + 2) },
+});
