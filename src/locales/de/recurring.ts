@@ -10,8 +10,7 @@ export const recurring = {
   },
   gone: 'Diesen Dauerauftrag gibt es nicht mehr.',
   sections: { due: 'Fällig', upcoming: 'Demnächst', idle: 'Nicht aktiv' },
-  kind: 'Art',
-  namePlaceholder: 'Miete, Gehalt, Sparrate …',
+  nameTooLong: 'Verwende höchstens {{max}} Zeichen.',
   frequency: 'Wiederholung',
   frequencies: {
     weekly: 'Wöchentlich',
@@ -31,6 +30,8 @@ export const recurring = {
   outlook: {
     none: 'Bis zum Ende bleibt kein Termin mehr.',
     next: 'Nächster Termin: {{date}}.',
+    continues:
+      'Nächster Termin: {{date}}. Bisherige Buchungen bleiben unverändert.',
     posts_one: 'Beim Speichern entsteht 1 Buchung zum {{date}}.',
     posts_other:
       'Beim Speichern entstehen {{count, number}} Buchungen, die erste zum {{date}}.',
@@ -73,7 +74,9 @@ export const recurring = {
   fee: 'Gebühr',
   confirmed: '{{name}} zum {{date}} gebucht',
   skipped: '{{name}} zum {{date}} ausgelassen',
-  saved: '{{name}} gespeichert',
+  saved: 'Dauerauftrag gespeichert',
+  paused: '{{name}} pausiert',
+  resumed: '{{name}} fortgesetzt',
   deleted: '{{name}} gelöscht. Die Buchungen bleiben.',
   posted_one: '1 Buchung automatisch erfasst: {{names}}',
   posted_other: '{{count, number}} Buchungen automatisch erfasst: {{names}}',

@@ -10,8 +10,7 @@ export const recurring = {
   },
   gone: 'This recurring entry no longer exists.',
   sections: { due: 'Due', upcoming: 'Upcoming', idle: 'Not running' },
-  kind: 'Type',
-  namePlaceholder: 'Rent, salary, savings…',
+  nameTooLong: 'Use at most {{max}} characters.',
   frequency: 'Repeats',
   frequencies: { weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
   start: 'Start date',
@@ -27,6 +26,7 @@ export const recurring = {
   outlook: {
     none: 'No dates are left before the end.',
     next: 'Next due on {{date}}.',
+    continues: 'Next due on {{date}}. What was posted stays as it is.',
     posts_one: 'Saving will post 1 entry, dated {{date}}.',
     posts_other:
       'Saving will post {{count, number}} entries, the first dated {{date}}.',
@@ -67,7 +67,9 @@ export const recurring = {
   fee: 'Fee',
   confirmed: 'Posted {{name}} for {{date}}',
   skipped: 'Skipped {{name}} for {{date}}',
-  saved: 'Saved {{name}}',
+  saved: 'Recurring entry saved',
+  paused: 'Paused {{name}}',
+  resumed: 'Resumed {{name}}',
   deleted: 'Deleted {{name}}. Its entries stay.',
   posted_one: 'Posted 1 recurring entry: {{names}}',
   posted_other: 'Posted {{count, number}} recurring entries: {{names}}',

@@ -114,7 +114,7 @@ function OutlookNotice({
     }
     const date = formats.day(first);
     if (count === 0) {
-      return t('recurring.outlook.next', { date });
+      return t(`recurring.outlook.${ruleId ? 'continues' : 'next'}`, { date });
     }
     if (automatic || (postsFirst && count === 1)) {
       return t('recurring.outlook.posts', { count, date });
