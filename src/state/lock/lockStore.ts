@@ -80,7 +80,7 @@ export class LockStore {
 
   async enterBiometrics(text: BiometricPromptText): Promise<BiometricVerdict> {
     const verdict = this.state.biometricsEnabled
-      ? await whileInSystemUi(() => this.device.biometricPrompt(text))
+      ? await this.prompt(text)
       : 'refused';
     await this.inTurn(async () => {
       const { credentials, tries } = this.keeper;
@@ -125,15 +125,13 @@ export class LockStore {
     await this.inTurn(() => this.eraseKeys());
   }
 
-  /** Turns biometrics on if the prompt then accepts the user, and says whether it did. */
-  async enableBiometrics(text: BiometricPromptText): Promise<boolean> {
-    await this.device.enableBiometrics();
-    const verdict = await whileInSystemUi(() =>
-      this.device.biometricPrompt(text),
-    );
-    const biometricsEnabled = verdict === 'accepted';
-    await this.amend(async old => ({ ...old, biometricsEnabled }));
-    return biometricsEnabled;
+  /** They stay off unless the prompt then accepts the user. */
+  enableBiometrics(text: BiometricPromptText): Promise<void> {
+    return this.amend(async old => {
+      await this.device.enableBiometrics();
+      const verdict = await this.prompt(text);
+      return { ...old, biometricsEnabled: verdict === 'accepted' };
+    });
   }
 
   async disableBiometrics(): Promise<void> {
@@ -184,6 +182,10 @@ export class LockStore {
   /** A key that is left over opens nothing, so a failing keystore must not hold things up. */
   private eraseKeys(): Promise<void> {
     return this.device.erase().catch(() => undefined);
+  }
+
+  private prompt(text: BiometricPromptText): Promise<BiometricVerdict> {
+    return whileInSystemUi(() => this.device.biometricPrompt(text));
   }
 
   private hash(pin: string): ReturnType<SecureLock['hashPin']> {

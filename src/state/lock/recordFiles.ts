@@ -1,10 +1,9 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { FileStore } from '../../services/files/types';
 import { seal, unseal } from '../storage/checksum';
 
 const FOLDER = 'lock';
 const DRAFT = `${FOLDER}/draft`;
-const SLOTS = [`${FOLDER}/record-0`, `${FOLDER}/record-1`] as const;
 
 const tries = z.object({
   failedAttempts: z.int().min(0),
@@ -29,72 +28,79 @@ type Copy = z.infer<typeof copySchema>;
 export type LockRecord = Copy['record'];
 export type Credentials = LockRecord['credentials'];
 
+interface Slot {
+  path: string;
+  exists: boolean;
+  /** Null if the file is missing or cannot be read. */
+  copy: Copy | null;
+}
+
+const generationIn = (slot: Slot): number => slot.copy?.generation ?? 0;
+
 /**
  * The lock record, kept twice. Only the absence of both copies means "no PIN".
  * Calls must not overlap.
  */
 export class RecordFiles {
   private generation = 0;
-  /** The last one holds the newest whole copy, so it is touched last. */
-  private slots: readonly [string, string] = SLOTS;
 
   constructor(private readonly files: FileStore) {}
 
   /** Null if there is no PIN. Rejects if there is one and no copy can be read. */
   async read(): Promise<LockRecord | null> {
-    const present = await this.present();
-    let newest: Copy | null = null;
-    for (const slot of present) {
-      const copy = await this.readCopy(slot).catch(() => null);
-      if (copy && copy.generation > (newest?.generation ?? 0)) {
-        newest = copy;
-        this.generation = copy.generation;
-        this.markNewest(slot);
-      }
-    }
-    if (!newest && present.length > 0) {
+    const [older, newer] = await this.slotsByAge();
+    if (!newer.copy && (older.exists || newer.exists)) {
       throw new Error('The lock record cannot be read');
     }
-    return newest?.record ?? null;
+    return newer.copy?.record ?? null;
   }
 
   /** The first copy is the commit. The second keeps an older record from ever coming back. */
   async write(record: LockRecord): Promise<void> {
-    const [first, second] = this.slots;
+    const [older, newer] = await this.slotsByAge();
     this.generation += 1;
     const text = seal({ generation: this.generation, record });
-    await this.writeCopy(first, text);
-    this.markNewest(first);
-    await this.writeCopy(second, text).catch(() => undefined);
+    await this.writeCopy(older, text);
+    await this.writeCopy(newer, text).catch(() => undefined);
   }
 
   async remove(): Promise<void> {
-    for (const path of [DRAFT, ...this.slots]) {
+    await this.files.remove(DRAFT);
+    for (const { path } of await this.slotsByAge()) {
       await this.files.remove(path);
     }
   }
 
-  private async present(): Promise<string[]> {
-    const paths = (await this.files.list(FOLDER)).map(
-      name => `${FOLDER}/${name}`,
+  /** Read afresh each time, as a call that failed may or may not have taken effect. */
+  private async slotsByAge(): Promise<[Slot, Slot]> {
+    const names = await this.files.list(FOLDER);
+    const one = await this.readSlot('record-0', names);
+    const other = await this.readSlot('record-1', names);
+    this.generation = Math.max(
+      this.generation,
+      generationIn(one),
+      generationIn(other),
     );
-    return SLOTS.filter(slot => paths.includes(slot));
+    return generationIn(one) > generationIn(other)
+      ? [other, one]
+      : [one, other];
   }
 
-  private async readCopy(slot: string): Promise<Copy> {
-    return copySchema.parse(unseal(await this.files.readText(slot)));
+  private async readSlot(name: string, names: string[]): Promise<Slot> {
+    const path = `${FOLDER}/${name}`;
+    const copy = await this.files
+      .readText(path)
+      .then(text => copySchema.parse(unseal(text)))
+      .catch(() => null);
+    return { path, exists: names.includes(name), copy };
   }
 
-  private async writeCopy(slot: string, text: string): Promise<void> {
-    if ((await this.present()).includes(slot)) {
-      return this.files.writeText(slot, text);
+  private async writeCopy({ path, exists }: Slot, text: string): Promise<void> {
+    if (exists) {
+      return this.files.writeText(path, text);
     }
     // Half of a first copy would lock the app with a PIN that nobody can enter.
     await this.files.writeText(DRAFT, text);
-    await this.files.move(DRAFT, slot);
-  }
-
-  private markNewest(slot: string): void {
-    this.slots = slot === SLOTS[0] ? [SLOTS[1], SLOTS[0]] : SLOTS;
+    await this.files.move(DRAFT, path);
   }
 }
