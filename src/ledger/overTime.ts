@@ -29,14 +29,26 @@ function joinRuns<Item extends { range: DayRange }>(
   return [...runs.values()];
 }
 
-export function daySpans(range: DayRange): Span[] {
+function daySpans(range: DayRange): Span[] {
   return daysOf(range).map(day => ({
     unit: 'day',
     range: { from: day, to: day },
   }));
 }
 
-/** Cuts a range into few enough columns to tap. Weeks count from its first day; months and years are budget ones. */
+/** A range's budget months, or its years where months would be too many. */
+export function monthSpans(range: DayRange, startDay: number): Span[] {
+  const months = splitByMonth(range, startDay);
+  if (months.length <= MOST_MONTHS) {
+    return months.map(month => ({ unit: 'month', ...month }));
+  }
+  const yearsEach = Math.ceil(months.length / 12 / MOST_YEARS);
+  return joinRuns(months, ({ month }) =>
+    Math.floor(Number(month.slice(0, 4)) / yearsEach),
+  ).map(years => ({ unit: 'year', range: years }));
+}
+
+/** Cuts a range into few enough columns to tap. Weeks count from its first day. */
 export function columnSpans(range: DayRange, startDay: number): Span[] {
   const days = countDays(range);
   if (days <= MOST_DAYS) {
@@ -47,14 +59,7 @@ export function columnSpans(range: DayRange, startDay: number): Span[] {
       Math.floor(index / WEEK),
     ).map(week => ({ unit: 'week', range: week }));
   }
-  const months = splitByMonth(range, startDay);
-  if (months.length <= MOST_MONTHS) {
-    return months.map(month => ({ unit: 'month', ...month }));
-  }
-  const yearsEach = Math.ceil(months.length / 12 / MOST_YEARS);
-  return joinRuns(months, ({ month }) =>
-    Math.floor(Number(month.slice(0, 4)) / yearsEach),
-  ).map(years => ({ unit: 'year', range: years }));
+  return monthSpans(range, startDay);
 }
 
 /** The calendar has the days of a month; any other period has columns only. */

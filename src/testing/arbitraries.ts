@@ -1,7 +1,9 @@
 import fc from 'fast-check';
-import { addToDay, type Day, type DayRange } from '../ledger/calendar';
+import { addToDay, type Day, type DayRange, monthOf } from '../ledger/calendar';
+import type { OverviewScope } from '../ledger/comparison';
 import type { Entry } from '../ledger/entries';
 import type { Ledger } from '../ledger/ledger';
+import type { Period } from '../ledger/periods';
 import { expense, income, ledgerWith, rate, transfer } from './records';
 
 export const ACCOUNT_IDS = ['bank', 'savings', 'dollars', 'yen'];
@@ -15,6 +17,23 @@ export const anyDay: fc.Arbitrary<Day> = fc
 export const anyRange: fc.Arbitrary<DayRange> = fc
   .tuple(anyDay, fc.nat(120))
   .map(([from, days]) => ({ from, to: addToDay(from, days) }));
+
+export const anyPeriod: fc.Arbitrary<Period> = fc.oneof(
+  anyRange.map(range => ({ kind: 'custom' as const, ...range })),
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      kind: fc.constantFrom('month', 'quarter', 'year'),
+      month: anyDay.map(monthOf),
+    }),
+  },
+);
+
+export const anyScope: fc.Arbitrary<OverviewScope> = fc.record({
+  period: anyPeriod,
+  kind: fc.constantFrom('expense', 'income'),
+  accountIds: fc.subarray(ACCOUNT_IDS),
+});
 
 const anyAmount = fc.integer({ min: 1, max: 5_000_000 });
 const anyNote = fc.string({ unit: 'grapheme', maxLength: 12 });
