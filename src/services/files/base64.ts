@@ -1,3 +1,5 @@
+import { decodeUtf8 } from '../../formats/utf8';
+
 // The engine's built-ins do the work: on Hermes a UTF-8 codec written in
 // JavaScript is some twenty times slower, and there is no TextDecoder.
 
@@ -13,5 +15,5 @@ export function textToBase64(text: string): string {
 
 /** Throws if the bytes are not UTF-8. */
 export function base64ToText(base64: string): string {
-  return decodeURIComponent(escape(atob(base64)));
+  return decodeUtf8(atob(base64));
 }

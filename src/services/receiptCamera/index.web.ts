@@ -1,17 +1,6 @@
+import { chooseInBrowser } from '../filePicker/chooseInBrowser';
 import { JPEG_QUALITY, keptSize } from './photoSize';
 import type { ReceiptCamera } from './types';
-
-/** A phone's browser opens its camera for this; a computer's shows its files. */
-function choosePhoto(): Promise<File | undefined> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = 'image/*';
-  input.setAttribute('capture', 'environment');
-  return new Promise(resolve => {
-    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
-    input.click();
-  });
-}
 
 /** Redrawing also drops the photo's metadata, such as where it was taken. */
 async function toScaledJpeg(file: File): Promise<string> {
@@ -36,7 +25,11 @@ async function toScaledJpeg(file: File): Promise<string> {
 
 export const receiptCamera: ReceiptCamera = {
   async open() {
-    const file = await choosePhoto();
+    // A phone's browser opens its camera for this; a computer's shows its files.
+    const file = await chooseInBrowser({
+      accept: 'image/*',
+      capture: 'environment',
+    });
     return file
       ? { kind: 'photo', jpegBase64: await toScaledJpeg(file) }
       : { kind: 'cancelled' };
