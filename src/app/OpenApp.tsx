@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
+import { useTidyPhotos } from '../screens/entry/hooks/useTidyPhotos';
 import { FirstRunScreen } from '../screens/firstRun/FirstRunScreen';
 import { useSchedules } from '../screens/recurring/useSchedules';
 import { useLedgerPart, useLedgerStore } from '../state/LedgerProvider';
@@ -15,5 +16,6 @@ function Planner(): ReactElement {
   // History loads once the first figures are on screen.
   useEffect(() => void store.whole(), [store]);
   useSchedules();
+  useTidyPhotos();
   return <Navigation />;
 }

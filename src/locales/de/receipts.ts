@@ -6,7 +6,7 @@ export const receipts = {
   shutter: 'Foto aufnehmen',
   reading: 'Beleg wird gelesen …',
   filled: 'Vom Beleg übernommen: {{found}}. Prüfe es vor dem Speichern.',
-  noTotal: 'Es wurde keine Summe gefunden. Gib den Betrag ein.',
+  dateOnly: 'Nur das Datum wurde gefunden: {{found}}. Gib den Betrag ein.',
   offered: 'Auf dem Beleg steht {{found}}.',
   use: 'Übernehmen',
   unreadable: 'Beleg nicht lesbar, bitte von Hand eingeben',

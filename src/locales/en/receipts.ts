@@ -6,7 +6,7 @@ export const receipts = {
   shutter: 'Take photo',
   reading: 'Reading the receipt…',
   filled: 'Filled in from the receipt: {{found}}. Check it before you save.',
-  noTotal: 'No total was found, so enter the amount.',
+  dateOnly: 'Only the date was found: {{found}}. Enter the amount.',
   offered: 'The receipt says {{found}}.',
   use: 'Use this',
   unreadable: 'Couldn’t read receipt, enter manually',

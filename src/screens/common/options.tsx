@@ -38,9 +38,13 @@ export function useAccountOptions(
 
 export function useCategoryOptions(
   offers: (category: Category) => boolean,
+  unsaved?: Category,
 ): Option[] {
   const { t } = useTranslation();
-  const categories = useLedgerPart(ledger => ledger.categories);
+  const stored = useLedgerPart(ledger => ledger.categories);
+  const categories = unsaved
+    ? [unsaved, ...stored.filter(({ id }) => id !== unsaved.id)]
+    : stored;
   return archivedLast(categories.filter(offers)).map(category => ({
     id: category.id,
     label: category.name,

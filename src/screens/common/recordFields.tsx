@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Option } from '../../components/forms/OptionList';
 import { SelectField } from '../../components/forms/SelectField';
 import type { Action } from '../../components/ui/action';
-import type { CategoryKind } from '../../ledger/schema';
+import type { Category, CategoryKind } from '../../ledger/schema';
 import { AccountSheet } from './AccountSheet';
 import { CategorySheet } from './CategorySheet';
 import { useAccountOptions, useCategoryOptions } from './options';
@@ -15,7 +15,6 @@ interface RecordFieldProps {
   detail?: string;
   error?: string;
   hint?: string;
-  placeholder?: string;
   testID?: string;
 }
 
@@ -66,17 +65,25 @@ export function AccountField({
   );
 }
 
+interface CategoryFieldProps extends RecordFieldProps {
+  kind: CategoryKind;
+  /** Offered first, though only saving the form may store it. */
+  unsaved?: Category;
+}
+
 export function CategoryField({
   label,
   kind,
+  unsaved,
   ...field
-}: RecordFieldProps & { kind: CategoryKind }): ReactElement {
+}: CategoryFieldProps): ReactElement {
   const { t } = useTranslation();
   const [creating, setCreating] = useState(false);
   const options = useCategoryOptions(
     category =>
       category.kind === kind &&
       (!category.archived || category.id === field.value),
+    unsaved,
   );
   return (
     <>

@@ -10,6 +10,8 @@ export interface FormSave {
   problem: SaveProblem | null;
   /** Resolves with the undo, or with null if nothing was saved. */
   save(plan: Plan): Promise<Change | null>;
+  /** The same for a save that has more to do than commit, such as writing a photo. */
+  run(job: () => Promise<Change>): Promise<Change | null>;
 }
 
 /** Saves a form that closes afterwards. It succeeds at most once, so a double tap saves once. */
@@ -17,19 +19,19 @@ export function useFormSave(): FormSave {
   const { t } = useTranslation();
   const store = useLedgerStore();
   const started = useRef(false);
-  const [state, setState] = useState<Omit<FormSave, 'save'>>({
+  const [state, setState] = useState<Pick<FormSave, 'busy' | 'problem'>>({
     busy: false,
     problem: null,
   });
 
-  async function save(plan: Plan): Promise<Change | null> {
+  async function run(job: () => Promise<Change>): Promise<Change | null> {
     if (started.current) {
       return null;
     }
     started.current = true;
     setState({ busy: true, problem: null });
     try {
-      return await store.save(plan);
+      return await job();
     } catch (error) {
       started.current = false;
       setState({ busy: false, problem: describeSaveProblem(error, t) });
@@ -37,5 +39,5 @@ export function useFormSave(): FormSave {
     }
   }
 
-  return { ...state, save };
+  return { ...state, run, save: plan => run(() => store.save(plan)) };
 }

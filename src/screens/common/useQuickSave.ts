@@ -7,7 +7,7 @@ import type { Plan } from '../../state/ledgerStore';
 import { describeSaveProblem } from './saveProblem';
 
 export const UNDO_MS = 5000;
-const ERROR_MS = 15_000;
+export const ERROR_MS = 15_000;
 
 interface QuickSave {
   /** Resolves with whether it saved. With a message, a toast then offers Undo. */

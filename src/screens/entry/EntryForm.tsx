@@ -2,19 +2,24 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { FieldError } from '../../components/forms/FieldError';
 import { PushedScreen } from '../../components/ui/PushedScreen';
 import { showToast } from '../../components/ui/toast';
+import type { Change } from '../../ledger/changes';
 import type { Entry } from '../../ledger/entries';
+import { useLedgerStore } from '../../state/LedgerProvider';
+import { saveWithPhoto } from '../../state/photoKeeping';
 import { SaveButton } from '../common/SaveButton';
+import { useDeleteEntry } from '../common/useDeleteEntry';
 import { useDiscardGuard } from '../common/useDiscardGuard';
 import { useFormSave } from '../common/useFormSave';
 import { DateAndNote } from './components/DateAndNote';
 import { StoredActions } from './components/StoredActions';
-import { TransactionFields } from './components/TransactionFields';
+import { TransactionSection } from './components/TransactionSection';
 import { TransferSection } from './components/TransferSection';
 import { TypeSwitch } from './components/TypeSwitch';
 import type { ChangeValues, EntryValues } from './entryValues';
-import { useEntryPlan } from './hooks/useEntryPlan';
+import { type EntryPlan, useEntryPlan } from './hooks/useEntryPlan';
 import { useSteadyLedger } from './hooks/useSteadyLedger';
 
 interface EntryFormProps {
@@ -28,6 +33,7 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
   const form = useForm({ defaultValues: initial });
   const values = form.watch();
   const { dirtyFields, isSubmitted: showErrors } = form.formState;
+  const store = useLedgerStore();
   const saving = useFormSave();
   const ledger = useSteadyLedger(saving.busy);
   const planOf = useEntryPlan(ledger, stored);
@@ -35,26 +41,33 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
   const close = useDiscardGuard(
     Object.keys(dirtyFields).some(name => stored || name !== 'type'),
   );
+  const deleteEntry = useDeleteEntry();
   const { type } = values;
+  const plan = planOf(values);
 
   const onChange: ChangeValues = patch =>
     form.setValues(patch, { shouldDirty: true });
 
+  function commit(planWith: EntryPlan): Promise<Change> {
+    const photo = type === 'transfer' ? null : values.photo;
+    return photo && 'jpegBase64' in photo
+      ? saveWithPhoto(store, photo.jpegBase64, planWith)
+      : store.save(planWith(photo?.path ?? null));
+  }
+
   async function submit(): Promise<void> {
-    const plan = planOf(values);
     if (!plan) {
       // The keyboard may be covering the error.
       Keyboard.dismiss();
-    } else if (
-      await saving.save(current =>
-        plan(
-          current,
-          values.photo && 'path' in values.photo ? values.photo.path : null,
-        ),
-      )
-    ) {
+    } else if (await saving.run(() => commit(plan))) {
       close();
       showToast({ message: t(`entry.saved.${type}`) });
+    }
+  }
+
+  async function remove(entry: Entry): Promise<void> {
+    if (await deleteEntry(entry)) {
+      close();
     }
   }
 
@@ -63,8 +76,23 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
   return (
     <PushedScreen
       title={t(`entry.${stored ? 'editTitle' : 'newTitle'}.${type}`)}
+      action={
+        stored && {
+          icon: 'trash-outline',
+          label: t('common.delete'),
+          testID: 'delete',
+          disabled: saving.busy,
+          onPress: () => remove(stored),
+        }
+      }
       footer={
-        <SaveButton saving={saving} onPress={form.handleSubmit(submit)} />
+        <>
+          <FieldError
+            error={showErrors && !plan ? t('entry.checkFields') : undefined}
+            testID="entry"
+          />
+          <SaveButton saving={saving} onPress={form.handleSubmit(submit)} />
+        </>
       }
     >
       <TypeSwitch value={type} onChange={next => onChange({ type: next })} />
@@ -73,11 +101,11 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
           {details}
         </TransferSection>
       ) : (
-        <TransactionFields {...fields} kind={type}>
+        <TransactionSection {...fields} kind={type}>
           {details}
-        </TransactionFields>
+        </TransactionSection>
       )}
-      {stored && <StoredActions entry={stored} onDeleted={close} />}
+      {stored && <StoredActions entry={stored} />}
     </PushedScreen>
   );
 }

@@ -40,9 +40,9 @@ export function FeeFields({
         kind="expense"
         label={t('entry.fee.category')}
         testID="transfer-fee-category"
-        placeholder={fees.name}
+        unsaved={fees}
         value={feeCategoryId ?? fees.id}
-        onChange={id => onChange({ feeCategoryId: id })}
+        onChange={id => onChange({ feeCategoryId: id === fees.id ? null : id })}
       />
     </>
   );

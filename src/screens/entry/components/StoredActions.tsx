@@ -1,29 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
-import { Row } from '../../../components/ui/Row';
 import { type Entry, isTransfer } from '../../../ledger/entries';
 import { findById } from '../../../ledger/ledger';
 import { useLedgerPart } from '../../../state/LedgerProvider';
-import { space } from '../../../theme';
 import { NEW, useAppNavigation } from '../../common/routes';
-import { useDeleteEntry } from '../../common/useDeleteEntry';
-
-interface StoredActionsProps {
-  entry: Entry;
-  onDeleted: () => void;
-}
 
 /** What can be done with an entry that exists already. */
-export function StoredActions({
-  entry,
-  onDeleted,
-}: StoredActionsProps): ReactElement {
+export function StoredActions({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const deleteEntry = useDeleteEntry();
   const rule = useLedgerPart(ledger =>
     findById(ledger.recurringRules, entry.recurringId),
   );
@@ -33,12 +20,6 @@ export function StoredActions({
       id: NEW,
       copyOf: entry.id,
     });
-  }
-
-  async function remove(): Promise<void> {
-    if (await deleteEntry(entry)) {
-      onDeleted();
-    }
   }
 
   return (
@@ -55,30 +36,14 @@ export function StoredActions({
           ]}
         />
       )}
-      <Row style={styles.buttons}>
-        <Button
-          grow
-          compact
-          variant="secondary"
-          icon="copy-outline"
-          label={t('entry.duplicate')}
-          testID="duplicate"
-          onPress={duplicate}
-        />
-        <Button
-          grow
-          compact
-          variant="dangerText"
-          icon="trash-outline"
-          label={t('common.delete')}
-          testID="delete"
-          onPress={remove}
-        />
-      </Row>
+      <Button
+        compact
+        variant="secondary"
+        icon="copy-outline"
+        label={t('entry.duplicate')}
+        testID="duplicate"
+        onPress={duplicate}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { marginTop: space.xs },
-});

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../../components/forms/AmountField';
+import type { FieldProps } from '../../../components/forms/Field';
 import { Stack } from '../../../components/ui/Stack';
 import { findById } from '../../../ledger/ledger';
 import type { CategoryKind } from '../../../ledger/schema';
@@ -10,14 +11,22 @@ import { AccountsNeeded } from './AccountsNeeded';
 import { RecentCategories } from './RecentCategories';
 import type { SectionProps } from './sectionProps';
 
+interface TransactionFieldsProps extends SectionProps {
+  kind: CategoryKind;
+  amountAction?: FieldProps['action'];
+  underAmount?: ReactNode;
+}
+
 export function TransactionFields({
   ledger,
   kind,
   values,
   onChange,
   showErrors,
+  amountAction,
+  underAmount,
   children,
-}: SectionProps & { kind: CategoryKind }): ReactElement {
+}: TransactionFieldsProps): ReactElement {
   const { t } = useTranslation();
   const rules = useFieldRules();
   const { amount, accountId, categoryIds } = values;
@@ -53,9 +62,11 @@ export function TransactionFields({
         colour={kind}
         currency={currency}
         error={errors.amount}
+        action={amountAction}
         value={amount}
         onChange={text => onChange({ amount: text })}
       />
+      {underAmount}
       <Stack gap="xs">
         <CategoryField
           {...category}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../components/format/useFormats';
-import type { Change } from '../../../ledger/changes';
 import type { Entry } from '../../../ledger/entries';
 import { findById, type Ledger } from '../../../ledger/ledger';
 import { endsBeforeStart } from '../../../ledger/scheduleDates';
@@ -11,13 +10,16 @@ import {
   editTransaction,
 } from '../../../ledger/transactionEdits';
 import { addTransfer, editTransfer } from '../../../ledger/transferEdits';
-import { currentDay, currentInstant, newId } from '../../../state/stamps';
+import type { Plan } from '../../../state/ledgerStore';
+import { currentInstant, newId } from '../../../state/stamps';
 import { useFieldRules } from '../../common/useFieldRules';
+import { currentMoment } from '../../recurring/currentMoment';
 import type { EntryValues } from '../entryValues';
 import { feeNames } from '../feeNames';
 import { readTransfer } from '../transferValues';
 
-export type EntryPlan = (ledger: Ledger, photoPath: string | null) => Change;
+/** The save, once it is known where the photo is. */
+export type EntryPlan = (photoPath: string | null) => Plan;
 
 /** Turns the form's values into the change that saves them; null while a field is missing or wrong. */
 export function useEntryPlan(
@@ -37,11 +39,10 @@ export function useEntryPlan(
       return null;
     }
     const draft = { ...terms, id, date, note, keepRate };
-    const moment = { today: currentDay(), now: currentInstant() };
-    return ledger =>
+    return () => ledger =>
       stored
-        ? editTransfer(ledger, stored, draft, moment.now, feeNames(t))
-        : addTransfer(ledger, draft, moment, feeNames(t), repeat);
+        ? editTransfer(ledger, stored, draft, currentInstant(), feeNames(t))
+        : addTransfer(ledger, draft, currentMoment(), feeNames(t), repeat);
   }
 
   function planTransaction(
@@ -56,7 +57,7 @@ export function useEntryPlan(
       return null;
     }
     const fields = { id, kind, categoryId, amountMinor, date, note };
-    return (ledger, receiptImagePath) => {
+    return receiptImagePath => ledger => {
       const draft = { ...fields, accountId: account.id, receiptImagePath };
       return stored
         ? editTransaction(ledger, stored, draft, currentInstant())
