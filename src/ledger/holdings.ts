@@ -2,13 +2,14 @@ import { balanceOf } from './balances';
 import type { Ledger } from './ledger';
 import { sum } from './money';
 import { type Account, ACCOUNT_TYPES, type AccountType } from './schema';
-import { inBase } from './valuation';
+import { type Gaps, inBase } from './valuation';
 
 export interface Holding {
   /** In the account's own currency. */
   balanceMinor: number;
   /** Null if the rate is missing. */
   baseMinor: number | null;
+  gaps: Gaps;
 }
 
 export interface AccountGroup {
@@ -20,9 +21,12 @@ export interface AccountGroup {
 
 export function holdingOf(ledger: Ledger, account: Account): Holding {
   const balanceMinor = balanceOf(ledger, account.id);
+  const baseMinor = inBase(ledger, balanceMinor, account.currency);
+  const missingRates = baseMinor === null ? [account.currency] : [];
   return {
     balanceMinor,
-    baseMinor: inBase(ledger, balanceMinor, account.currency),
+    baseMinor,
+    gaps: { missingRates, unreadableMonths: [] },
   };
 }
 

@@ -13,7 +13,6 @@ export const accounts = {
     action: 'Konten anzeigen',
   },
   balance: 'Kontostand',
-  balanceAfter: 'Kontostand {{amount}}',
   pay: 'Abzahlen',
   repaid: '{{repaid}} von {{total}} getilgt',
   addEntry: 'Buchen',
@@ -30,6 +29,8 @@ export const accounts = {
     'Dieses Konto ist archiviert und nimmt keine neuen Buchungen an.',
   deleteHint: 'Nichts verweist auf dieses Konto.',
   deleteBlocked: 'Löschen nicht möglich',
+  deleteReason:
+    'Buchungen oder wiederkehrende Einträge verweisen auf dieses Konto. Beim Archivieren bleiben sie erhalten.',
   wasArchived: 'Konto archiviert',
   wasUnarchived: 'Konto reaktiviert',
   wasDeleted: 'Konto gelöscht',

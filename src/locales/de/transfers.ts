@@ -1,1 +1,25 @@
-export const transfers = {};
+export const transfers = {
+  title: 'Umbuchungen',
+  from: 'Von {{name}}',
+  to: 'An {{name}}',
+  add: 'Umbuchung hinzufügen',
+  moved: 'Umgebucht',
+  fees: 'Gebühren',
+  byRoute: 'Von Konto zu Konto',
+  count_one: '{{count, number}} Umbuchung',
+  count_other: '{{count, number}} Umbuchungen',
+  times_one: '{{count, number}}-mal',
+  times_other: '{{count, number}}-mal',
+  inFees: '{{amount}} Gebühren',
+  fee: '{{amount}} Gebühr',
+  sent: 'Gesendet',
+  received: 'Erhalten',
+  average: 'Je Umbuchung',
+  averageRate: 'Im Schnitt {{rate}}',
+  otherWay: 'Gegenrichtung',
+  notSpending:
+    'Umbuchungen sind weder Einnahmen noch Ausgaben. Nur ihre Gebühren zählen als Ausgabe.',
+  none: 'Keine Umbuchungen in diesem Zeitraum',
+  noneHint: 'Hier wird summiert, was du zwischen deinen Konten bewegst.',
+  noneOnRoute: 'Wähle einen anderen Zeitraum oder „Gesamt“.',
+};

@@ -13,7 +13,6 @@ export const accounts = {
     action: 'Show accounts',
   },
   balance: 'Balance',
-  balanceAfter: 'balance {{amount}}',
   pay: 'Pay',
   repaid: '{{repaid}} of {{total}} repaid',
   addEntry: 'Add entry',
@@ -29,6 +28,8 @@ export const accounts = {
   archivedNotice: 'This account is archived and takes no new entries.',
   deleteHint: 'Nothing refers to this account.',
   deleteBlocked: 'It can’t be deleted',
+  deleteReason:
+    'Entries or recurring items refer to this account. Archiving keeps them.',
   wasArchived: 'Account archived',
   wasUnarchived: 'Account unarchived',
   wasDeleted: 'Account deleted',

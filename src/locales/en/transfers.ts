@@ -1,1 +1,25 @@
-export const transfers = {};
+export const transfers = {
+  title: 'Transfers',
+  from: 'From {{name}}',
+  to: 'To {{name}}',
+  add: 'Add a transfer',
+  moved: 'Moved',
+  fees: 'Fees paid',
+  byRoute: 'By route',
+  count_one: '{{count, number}} transfer',
+  count_other: '{{count, number}} transfers',
+  times_one: '{{count, number}} time',
+  times_other: '{{count, number}} times',
+  inFees: '{{amount}} in fees',
+  fee: '{{amount}} fee',
+  sent: 'Sent',
+  received: 'Received',
+  average: 'Per transfer',
+  averageRate: 'On average {{rate}}',
+  otherWay: 'The other way',
+  notSpending:
+    'Transfers are neither income nor expenses. Only their fees count as spending.',
+  none: 'No transfers in this period',
+  noneHint: 'Money that you move between your own accounts adds up here.',
+  noneOnRoute: 'Choose another period, or all time.',
+};

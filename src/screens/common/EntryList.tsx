@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useLayoutEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../components/format/useFormats';
@@ -11,11 +10,14 @@ import type { Entry } from '../../ledger/entries';
 import { useToday } from '../../state/useToday';
 import { space } from '../../theme';
 import { EntryRow, type EntryRowProps } from './EntryRow';
+import { KeepPlace } from './KeepPlace';
 import { useDeleteEntry } from './useDeleteEntry';
 
 interface EntryListProps<Item extends { entry: Entry }> {
   /** In the order to show. */
   items: readonly Item[];
+  /** What the items answer. The list returns to its top when this changes. */
+  query?: unknown;
   /** Without day headings, each row shows its date. */
   byDay?: boolean;
   /** What a row shows beyond the usual. */
@@ -24,24 +26,30 @@ interface EntryListProps<Item extends { entry: Entry }> {
   /** `showMore` of `usePaging`. */
   onNearEnd?: (shown: number) => void;
   header?: ReactElement;
+  footer?: ReactElement;
   empty: ReactElement;
 }
 
 /** Entries that open on a tap and delete on a swipe. It scrolls itself, header included. */
 export function EntryList<Item extends { entry: Entry }>({
   items,
+  query,
   byDay = true,
   rowProps,
   dayDetail,
   onNearEnd,
   header,
+  footer,
   empty,
-}: EntryListProps<Item>): ReactElement | null {
+}: EntryListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useToday();
   const deleteEntry = useDeleteEntry();
-  const focused = useIsFocused();
+  const list = useRef<FlashListRef<Item | Day>>(null);
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
   const rows = useMemo(
     () =>
       items.flatMap((item, index): (Item | Day)[] =>
@@ -84,28 +92,31 @@ export function EntryList<Item extends { entry: Entry }>({
     );
   }
 
-  // In a browser, a list under another screen has no height and would render every row.
-  return focused ? (
-    <FlashList
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={item =>
-        typeof item === 'string' ? `day ${item}` : item.entry.id
-      }
-      getItemType={item => typeof item}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={header && styles.row}
-      ListEmptyComponent={empty}
-      onEndReached={() => onNearEnd?.(items.length)}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
-      testID="entry-list"
-    />
-  ) : null;
+  return (
+    <KeepPlace>
+      <FlashList
+        ref={list}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={item =>
+          typeof item === 'string' ? `day ${item}` : item.entry.id
+        }
+        getItemType={item => typeof item}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={header && styles.row}
+        ListFooterComponent={footer}
+        ListEmptyComponent={empty}
+        onEndReached={() => onNearEnd?.(items.length)}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+        testID="entry-list"
+      />
+    </KeepPlace>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -8,6 +8,7 @@ import { findById } from '../../ledger/ledger';
 import type { Transaction, Transfer } from '../../ledger/schema';
 import { useLedgerPart, useSettings } from '../../state/LedgerProvider';
 import { useAppNavigation } from './routes';
+import { joinDetails, routeTitle } from './rowTexts';
 
 type ListRowProps = ComponentProps<typeof ListRow>;
 
@@ -23,10 +24,6 @@ type KindRowProps<Kind> = Omit<EntryRowProps, 'entry' | 'showDate'> & {
   entry: Kind;
   date: string | false;
 };
-
-function joinDetails(...details: (string | false | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** A transaction or transfer that opens its form. Any `ListRow` prop overrides what it would show. */
 export const EntryRow = memo(function EntryRowContent({
@@ -109,26 +106,45 @@ function TransferRow({
   if (!from || !to) {
     return null;
   }
-  const side = sideOf === to.id ? to : from;
+  const sent = formats.money(entry.amountMinor, from.currency);
+  const received = formats.money(entry.toAmountMinor, to.currency);
+  const crosses = from.currency !== to.currency;
+  const shared = {
+    leading: <IconBadge icon="swap-horizontal-outline" colour="transfer" />,
+    valueColour: 'transfer',
+    onPress: () => navigation.navigate('Transfer', { id: entry.id }),
+  };
+  if (sideOf) {
+    const arrives = sideOf === to.id;
+    return (
+      <ListRow
+        {...shared}
+        title={
+          arrives
+            ? t('transfers.from', { name: from.name })
+            : t('transfers.to', { name: to.name })
+        }
+        subtitle={joinDetails(
+          date,
+          crosses && (arrives ? sent : received),
+          entry.note || t('common.transfer'),
+        )}
+        value={formats.money(
+          movementOn(entry, sideOf),
+          (arrives ? to : from).currency,
+          { signed: true },
+        )}
+        {...row}
+      />
+    );
+  }
   return (
     <ListRow
-      title={`${from.name} → ${to.name}`}
+      {...shared}
+      title={routeTitle(from, to)}
       subtitle={joinDetails(date, entry.note || t('common.transfer'))}
-      leading={<IconBadge icon="swap-horizontal-outline" colour="transfer" />}
-      value={
-        sideOf
-          ? formats.money(movementOn(entry, side.id), side.currency, {
-              signed: true,
-            })
-          : formats.money(entry.amountMinor, from.currency)
-      }
-      valueColour="transfer"
-      valueDetail={
-        !sideOf && from.currency !== to.currency
-          ? `→ ${formats.money(entry.toAmountMinor, to.currency)}`
-          : undefined
-      }
-      onPress={() => navigation.navigate('Transfer', { id: entry.id })}
+      value={sent}
+      valueDetail={crosses ? `→ ${received}` : undefined}
       {...row}
     />
   );
