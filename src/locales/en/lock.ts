@@ -43,10 +43,10 @@ export const lock = {
   recovery: {
     title: 'Recovery',
     message:
-      'Enter the recovery code that you wrote down. You then choose a new PIN, and your data stays as it is.',
+      'Enter the code that you wrote down, then choose a new PIN. Your data stays as it is.',
     label: 'Recovery code',
     hint: '12 characters. Case and spaces do not matter.',
-    incomplete: 'Enter all 12 characters, and no more.',
+    incomplete: 'The code has exactly 12 characters.',
     wrong: 'This code is not right. Check it and try again.',
     secretGone:
       'This device has lost the key that checks your PIN. Your data is still here: use your recovery code.',

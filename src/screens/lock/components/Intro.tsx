@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import type { IconName } from '../../../components/ui/Icon';
 import { IconBadge } from '../../../components/ui/IconBadge';
 import { type Colour, space } from '../../../theme';
-import { useIsShort } from '../hooks/useIsShort';
+
+/** Below this height, a header and the keys leave less room. */
+const FULL_HEIGHT = 760;
 
 interface IntroProps {
   icon: IconName;
@@ -22,10 +24,10 @@ export function Intro({
   message,
   children,
 }: IntroProps): ReactElement {
-  const isShort = useIsShort();
+  const isShort = useWindowDimensions().height < FULL_HEIGHT;
   return (
     <View style={[styles.intro, isShort && styles.short]}>
-      {!isShort && <IconBadge icon={icon} colour={colour} size={64} />}
+      <IconBadge icon={icon} colour={colour} size={isShort ? 48 : 64} />
       <AppText
         variant={isShort ? 'figure' : 'title'}
         role="heading"

@@ -10,7 +10,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { CoveredContext } from '../../../components/ui/CoveredContext';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { isPin, LONGEST_PIN } from '../../../state/lock/pin';
-import { space, TOUCH_TARGET, typography } from '../../../theme';
+import { space, typography } from '../../../theme';
 import { useTypedKeys } from '../hooks/useTypedKeys';
 import { Countdown } from './Countdown';
 import { Intro } from './Intro';
@@ -76,7 +76,7 @@ export function PinPad({
         </View>
       </Intro>
       <Keypad onKey={onKey} canSubmit={isPin(pin)} disabled={resting} />
-      <View style={styles.links}>{children}</View>
+      {children ? <View style={styles.links}>{children}</View> : null}
     </View>
   );
 }
@@ -86,7 +86,6 @@ const styles = StyleSheet.create({
   // Two lines are kept free, so that a message moves no key under the thumb.
   status: { minHeight: 2 * typography.detail.lineHeight },
   links: {
-    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
