@@ -47,9 +47,13 @@ async function start(script: Partial<typeof device.script>) {
     biometricsEnrolled: true,
   });
   await appLock.enableBiometrics(PROMPT);
-  appLock.lock();
+  appLock.unload();
   Object.assign(device.script, script);
   prompt.mockClear();
+  await mount();
+}
+
+async function mount() {
   render(
     <SafeAreaProvider initialMetrics={metrics}>
       <SessionContext value={{ store: null, reopen: async () => {} }}>
@@ -101,4 +105,14 @@ it("leaves recovery, and then the app, on Android's back button", async () => {
   await goBack();
   expect([exit.mock.calls.length, canBeRead()]).toEqual([1, false]);
   platform.restore();
+});
+
+it('starts afresh when Android closes its screens and keeps its memory', async () => {
+  await start({});
+  await becomes('background');
+  screen.unmount();
+  prompt.mockClear();
+  await mount();
+  expect(prompt).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('Balance')).toBeVisible();
 });

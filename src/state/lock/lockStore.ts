@@ -55,6 +55,12 @@ export class LockStore {
     });
   }
 
+  /** Android can close the app's screens and keep its memory. The next start must begin locked. */
+  unload(): void {
+    this.lockAfter = null;
+    this.update({ status: 'loading', away: false });
+  }
+
   /** Opens the app on a match. Settings ask through it too, so all wrong tries share one count. */
   enterPin(pin: string): Promise<Verdict> {
     return this.inTurn(async () => {

@@ -6,7 +6,10 @@ import { useSession } from '../../common/session';
 /** Loads the lock, and tells it the delay and when the app is left. */
 export function useLockTriggers(): void {
   const { store } = useSession();
-  useEffect(() => void appLock.load(), []);
+  useEffect(() => {
+    void appLock.load();
+    return () => appLock.unload();
+  }, []);
   useEffect(() => {
     // iOS is "inactive" under its own prompts too, so that does not count as leaving.
     const subscription = AppState.addEventListener('change', state => {
