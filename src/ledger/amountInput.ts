@@ -98,3 +98,11 @@ export function parseAmount(
     ? { ok: false, problem: 'tooLarge' }
     : { ok: true, minor };
 }
+
+/** Reads a typed exchange rate as the decimal text that is stored; null if it is no number. */
+export function parseRate(typed: string, locale: string): string | null {
+  const number = parseNumber(typed, locale);
+  return (
+    number && [number.whole || '0', number.fraction].filter(Boolean).join('.')
+  );
+}

@@ -1,4 +1,5 @@
 import { decimalsOf } from './currencies';
+import type { Ledger } from './ledger';
 import { divideRounded } from './money';
 import type { ExchangeRate } from './schema';
 import { compareText } from './text';
@@ -126,4 +127,18 @@ export function ratesUsed(
     currency => findConversion(rates, currency, base)?.rates ?? [],
   );
   return [...new Set(used)].sort((a, b) => compareText(pairKey(a), pairKey(b)));
+}
+
+/** The currencies of accounts and limits that cannot be valued in the base currency. */
+export function currenciesWithoutRate(ledger: Ledger): string[] {
+  const { accounts, budgets, exchangeRates, settings } = ledger;
+  const used = new Set(
+    [...accounts, ...budgets].map(record => record.currency),
+  );
+  return [...used]
+    .filter(
+      currency =>
+        !findConversion(exchangeRates, currency, settings.baseCurrency),
+    )
+    .sort();
 }

@@ -67,8 +67,10 @@ export function TabBar({
     >
       <View style={styles.bar} />
       <View style={[styles.tabs, { paddingBottom: insets.bottom }]}>
-        {renderTab('Dashboard')}
-        {renderTab('Transactions')}
+        <View style={styles.half}>
+          {renderTab('Dashboard')}
+          {renderTab('Transactions')}
+        </View>
         <Touchable
           label={t('navigation.add')}
           testID="tab-add"
@@ -84,8 +86,10 @@ export function TabBar({
             <Icon name="add" size={32} colour="onAccent" />
           </LinearGradient>
         </Touchable>
-        {renderTab('Reports')}
-        {renderTab('Settings')}
+        <View style={styles.half}>
+          {renderTab('Reports')}
+          {renderTab('Settings')}
+        </View>
       </View>
     </View>
   );
@@ -113,12 +117,12 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },
+  half: { flex: 1, flexDirection: 'row', marginTop: RAISE },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
     gap: 2,
-    marginTop: RAISE,
     paddingVertical: space.sm,
   },
   backing: {

@@ -9,8 +9,7 @@ export const budgets = {
   overall: 'Alle Limits',
   withoutLimit: 'Ohne Limit',
   spent: '{{amount}} ausgegeben',
-  setLimit: 'Limit setzen',
-  emptyTitle: 'Keine Limits für diesen Monat',
+
   emptyMessage: 'Gib einer Kategorie ein Limit und sieh, wie viel übrig ist.',
   setUp: 'Budgets festlegen',
   copy: 'Vormonat übernehmen',

@@ -1,1 +1,20 @@
-export const categories = {};
+export const categories = {
+  empty: 'Noch keine Kategorien',
+  defaults: {
+    groceries: 'Lebensmittel',
+    eatingOut: 'Essen gehen',
+    housing: 'Wohnen',
+    transport: 'Mobilität',
+    bills: 'Nebenkosten',
+    shopping: 'Einkäufe',
+    health: 'Gesundheit',
+    leisure: 'Freizeit',
+    travel: 'Reisen',
+    fees: 'Gebühren',
+    otherExpense: 'Sonstiges',
+    salary: 'Gehalt',
+    sideWork: 'Nebenverdienst',
+    gifts: 'Geschenke',
+    otherIncome: 'Sonstige Einnahmen',
+  },
+};

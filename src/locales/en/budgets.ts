@@ -9,8 +9,7 @@ export const budgets = {
   overall: 'All limits',
   withoutLimit: 'Without a limit',
   spent: '{{amount}} spent',
-  setLimit: 'Set limit',
-  emptyTitle: 'No limits for this month',
+
   emptyMessage: 'Give a category a limit to see how much is left.',
   setUp: 'Set budgets',
   copy: 'Copy last month',

@@ -1,1 +1,20 @@
-export const categories = {};
+export const categories = {
+  empty: 'No categories yet',
+  defaults: {
+    groceries: 'Groceries',
+    eatingOut: 'Eating out',
+    housing: 'Housing',
+    transport: 'Transport',
+    bills: 'Bills',
+    shopping: 'Shopping',
+    health: 'Health',
+    leisure: 'Leisure',
+    travel: 'Travel',
+    fees: 'Fees',
+    otherExpense: 'Everything else',
+    salary: 'Salary',
+    sideWork: 'Side work',
+    gifts: 'Gifts',
+    otherIncome: 'Other earnings',
+  },
+};

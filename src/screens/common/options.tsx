@@ -4,10 +4,16 @@ import type { Option } from '../../components/forms/OptionList';
 import { IconBadge } from '../../components/ui/IconBadge';
 import { balanceOf } from '../../ledger/balances';
 import type { Account, Category } from '../../ledger/schema';
+import { LANGUAGES } from '../../locales';
 import { useLedger, useLedgerPart } from '../../state/LedgerProvider';
 import { ACCOUNT_ICONS } from './accountIcon';
 
 const BADGE_SIZE = 32;
+
+export const LANGUAGE_OPTIONS: Option[] = LANGUAGES.map(({ code, name }) => ({
+  id: code,
+  label: name,
+}));
 
 export function archivedLast<Item extends { archived: boolean }>(
   records: readonly Item[],
