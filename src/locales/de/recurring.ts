@@ -46,7 +46,7 @@ export const recurring = {
   withFee: '+ {{amount}} Gebühr',
   status: {
     next: 'Am {{date}}',
-    due: 'Fällig seit {{date}}',
+    due: 'Seit {{date}}',
     dueToday: 'Heute fällig',
     more_one: '1 weiterer Termin',
     more_other: '{{count, number}} weitere Termine',
@@ -69,11 +69,11 @@ export const recurring = {
   resume: 'Fortsetzen',
   confirmHint:
     'Wird zum {{date}} gebucht. Ein geänderter Betrag gilt nur für diesen Termin.',
-  sent: 'Gesendeter Betrag',
-  received: 'Erhaltener Betrag',
   fee: 'Gebühr',
   confirmed: '{{name}} zum {{date}} gebucht',
   skipped: '{{name}} zum {{date}} ausgelassen',
+  saveAndPost_one: 'Mit 1 Buchung speichern',
+  saveAndPost_other: 'Mit {{count, number}} Buchungen speichern',
   saved: 'Dauerauftrag gespeichert',
   paused: '{{name}} pausiert',
   resumed: '{{name}} fortgesetzt',

@@ -2,17 +2,20 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../components/format/useFormats';
+import { AmountField } from '../../../components/forms/AmountField';
 import { AppText } from '../../../components/ui/AppText';
-import { currencyOf } from '../../../ledger/ledger';
 import { confirmPeriod } from '../../../ledger/schedule';
 import type { DueStatus } from '../../../ledger/scheduleStatus';
 import { useLedger } from '../../../state/LedgerProvider';
 import { currentInstant } from '../../../state/stamps';
-import { FormAmount } from '../../common/formFields';
 import { FormSheet } from '../../common/FormSheet';
 import { useFieldRules } from '../../common/useFieldRules';
 import { useFormSave } from '../../common/useFormSave';
 import { useQuickSave } from '../../common/useQuickSave';
+import { RateReport } from '../../entry/components/RateReport';
+import { ReceivedField } from '../../entry/components/ReceivedField';
+import { readTransfer, type TransferValues } from '../../entry/transferValues';
+import { ruleValuesOf } from '../ruleValues';
 
 interface ConfirmSheetProps {
   status: DueStatus;
@@ -27,33 +30,36 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   const formats = useFormats();
   const ledger = useLedger();
-  const { readAmount, writeAmount } = useFieldRules();
+  const { checkAmount } = useFieldRules();
   const saving = useFormSave();
   const { offerUndo } = useQuickSave();
-  const transfer = rule.kind === 'transfer' ? rule : null;
-  const [[currency, toCurrency]] = useState<[string, string]>(() => [
-    currencyOf(ledger, rule.accountId),
-    currencyOf(ledger, transfer?.toAccountId ?? rule.accountId),
-  ]);
-  const across = currency !== toCurrency;
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({
-    defaultValues: {
-      amount: writeAmount(rule.amountMinor, currency),
-      received: writeAmount(transfer?.toAmountMinor ?? 0, toCurrency),
-      fee: writeAmount(transfer?.fee?.amountMinor ?? 0, currency),
-    },
-  });
+  const [defaultValues] = useState(() => ({
+    ...ruleValuesOf(ledger, rule, formats.locale),
+    // A bill reads as a transfer with only a source.
+    fromId: rule.accountId,
+    toId: rule.kind === 'transfer' ? rule.toAccountId : null,
+  }));
+  const form = useForm<TransferValues>({ defaultValues });
+  const value = form.watch();
+  const { isDirty, isSubmitted: showErrors } = form.formState;
+  const reading = readTransfer(ledger, value, formats.locale);
+  const { currency, toCurrency, amountMinor, toAmountMinor, feeMinor } =
+    reading;
 
-  const submit = handleSubmit(async ({ amount, received, fee }) => {
+  const onChange = (patch: Partial<TransferValues>): void =>
+    form.setValues(patch, { shouldDirty: true });
+  const errorOf = (text: string, optional = false): string | undefined =>
+    showErrors ? checkAmount(text, currency, { optional }) : undefined;
+
+  async function submit(): Promise<void> {
+    if (rule.kind === 'transfer' ? !reading.terms : amountMinor === 0) {
+      return;
+    }
     const undo = await saving.save(current =>
       confirmPeriod(current, { ruleId: rule.id, date }, currentInstant(), {
-        amountMinor: readAmount(amount, currency),
-        toAmountMinor: readAmount(across ? received : amount, toCurrency),
-        feeMinor: readAmount(fee, currency),
+        amountMinor,
+        toAmountMinor,
+        feeMinor,
       }),
     );
     if (undo) {
@@ -63,44 +69,44 @@ export function ConfirmSheet({
         undo,
       );
     }
-  });
+  }
 
+  const part = { ledger, value, reading, onChange, showErrors };
   return (
     <FormSheet
       title={rule.name}
       saving={saving}
       saveLabel={t('recurring.confirm')}
       isDirty={isDirty}
-      onSave={submit}
+      onSave={form.handleSubmit(submit)}
       onClose={onClose}
     >
       <AppText variant="detail" colour="muted">
         {t('recurring.confirmHint', { date: formats.dayLong(date) })}
       </AppText>
-      <FormAmount
-        control={control}
-        name="amount"
-        label={t(across ? 'recurring.sent' : 'common.amount')}
+      <AmountField
+        hero
+        label={t(toCurrency ? 'entry.sent' : 'common.amount')}
+        colour={rule.kind}
         currency={currency}
-        hero={!across}
+        error={errorOf(value.amount)}
+        value={value.amount}
+        onChange={amount => onChange({ amount })}
         testID="due-amount"
       />
-      {across && (
-        <FormAmount
-          control={control}
-          name="received"
-          label={t('recurring.received')}
-          currency={toCurrency}
-          testID="due-received"
-        />
+      {toCurrency && (
+        <>
+          <ReceivedField {...part} currency={toCurrency} />
+          <RateReport {...part} currency={toCurrency} offersKeep={false} />
+        </>
       )}
-      {transfer?.fee && (
-        <FormAmount
-          control={control}
-          name="fee"
-          rule={{ optional: true }}
+      {value.fee !== null && (
+        <AmountField
           label={t('recurring.fee')}
           currency={currency}
+          error={errorOf(value.fee, true)}
+          value={value.fee}
+          onChange={fee => onChange({ fee })}
           testID="due-fee"
         />
       )}

@@ -21,6 +21,7 @@ import type { ChangeValues, EntryValues } from '../../entry/entryValues';
 import { useSteadyLedger } from '../../entry/hooks/useSteadyLedger';
 import { readTransfer } from '../../entry/transferValues';
 import { describePosted } from '../describePosted';
+import { useOutlook } from '../hooks/useOutlook';
 import { useRulePlan } from '../hooks/useRulePlan';
 import { fallbackName, type RuleValues } from '../ruleValues';
 import { HeldNotice, RuleActions } from './RuleActions';
@@ -50,6 +51,17 @@ export function RuleForm({ initial, ruleId }: RuleFormProps): ReactElement {
   const stored = findById(ledger.recurringRules, ruleId);
   const status = stored && statusOf(ledger, stored, today);
   const { type, note } = values;
+  const idle = stored?.active === false;
+  const acrossCurrencies =
+    type === 'transfer' &&
+    readTransfer(ledger, values, locale).toCurrency !== null;
+  const { count } = useOutlook(
+    { ...values.repeat, startDate: values.date },
+    ruleId,
+  );
+  // The notice that says so can be out of view, but the button never is.
+  const postsMany =
+    count > 1 && values.repeat.autoPost && !acrossCurrencies && !idle;
   const tooLong = note.trim() && check(billRuleSchema.shape.name, note);
 
   const onChange: ChangeValues = patch =>
@@ -73,7 +85,7 @@ export function RuleForm({ initial, ruleId }: RuleFormProps): ReactElement {
   const name = (
     <TextField
       label={t('common.name')}
-      placeholder={fallbackName(ledger, values)}
+      placeholder={fallbackName(ledger, values) ?? t('entry.optional')}
       error={
         tooLong
           ? t('recurring.nameTooLong', { max: MAX_LENGTH.ruleName })
@@ -88,7 +100,11 @@ export function RuleForm({ initial, ruleId }: RuleFormProps): ReactElement {
     <PushedScreen
       title={t(ruleId ? 'recurring.editTitle' : 'recurring.newTitle')}
       footer={
-        <SaveButton saving={saving} onPress={form.handleSubmit(submit)} />
+        <SaveButton
+          saving={saving}
+          label={postsMany ? t('recurring.saveAndPost', { count }) : undefined}
+          onPress={form.handleSubmit(submit)}
+        />
       }
     >
       {status && <HeldNotice status={status} />}
@@ -105,11 +121,8 @@ export function RuleForm({ initial, ruleId }: RuleFormProps): ReactElement {
       )}
       <ScheduleFields
         ruleId={ruleId}
-        idle={stored?.active === false}
-        acrossCurrencies={
-          type === 'transfer' &&
-          readTransfer(ledger, values, locale).toCurrency !== null
-        }
+        idle={idle}
+        acrossCurrencies={acrossCurrencies}
         startDate={values.date}
         onStartChange={date => onChange({ date })}
         value={values.repeat}

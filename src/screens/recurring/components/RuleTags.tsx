@@ -35,25 +35,24 @@ export function RuleTags({
   }
   const automatic = postsItself(ledger, rule);
   const transfer = rule.kind === 'transfer' ? rule : null;
+  const fee = transfer?.fee;
+  const arrives =
+    transfer &&
+    crossesCurrencies(ledger, transfer) &&
+    money(transfer.toAmountMinor, currencyOf(ledger, transfer.toAccountId));
+  if (!automatic && !arrives && !fee) {
+    return null;
+  }
   return (
     <Row gap="xs" wrap>
-      <Tag
-        icon={automatic ? 'flash-outline' : 'hand-left-outline'}
-        label={t(`recurring.status.${automatic ? 'automatic' : 'asks'}`)}
-      />
-      {transfer && crossesCurrencies(ledger, transfer) && (
-        <Tag
-          colour="transfer"
-          label={`→ ${money(transfer.toAmountMinor, currencyOf(ledger, transfer.toAccountId))}`}
-        />
+      {automatic && (
+        <Tag icon="flash-outline" label={t('recurring.status.automatic')} />
       )}
-      {transfer?.fee && (
+      {arrives && <Tag colour="transfer" label={`→ ${arrives}`} />}
+      {fee && (
         <Tag
           label={t('recurring.withFee', {
-            amount: money(
-              transfer.fee.amountMinor,
-              currencyOf(ledger, transfer.accountId),
-            ),
+            amount: money(fee.amountMinor, currencyOf(ledger, rule.accountId)),
           })}
         />
       )}

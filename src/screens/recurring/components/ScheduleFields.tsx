@@ -1,18 +1,18 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../components/format/useFormats';
 import { DateField } from '../../../components/forms/DateField';
 import { Field } from '../../../components/forms/Field';
+import { Icon } from '../../../components/ui/Icon';
+import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
 import { Segments } from '../../../components/ui/Segments';
 import { Stack } from '../../../components/ui/Stack';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import type { Day } from '../../../ledger/calendar';
 import { endsBeforeStart } from '../../../ledger/scheduleDates';
-import { outlookOf } from '../../../ledger/scheduleEdits';
 import { FREQUENCIES, type RecurringRule } from '../../../ledger/schema';
-import { useLedger } from '../../../state/LedgerProvider';
-import { useToday } from '../../../state/useToday';
+import { useOutlook } from '../hooks/useOutlook';
 
 export type Repeat = Pick<RecurringRule, 'frequency' | 'endDate' | 'autoPost'>;
 
@@ -43,7 +43,6 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
   const { t } = useTranslation();
   const badEnd = endsBeforeStart({ ...value, startDate });
   const automatic = value.autoPost && !acrossCurrencies;
-  const mode = automatic ? 'automatic' : 'asks';
   return (
     <Stack gap="lg">
       <Field label={t('recurring.frequency')}>
@@ -75,16 +74,23 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
         onChange={endDate => onChange({ ...value, endDate })}
         onClear={() => onChange({ ...value, endDate: null })}
       />
-      <SwitchRow
-        title={t('recurring.autoPost')}
-        subtitle={t(
-          `recurring.autoPostHints.${acrossCurrencies ? 'acrossCurrencies' : mode}`,
-        )}
-        testID="schedule-auto"
-        disabled={acrossCurrencies}
-        value={automatic}
-        onChange={autoPost => onChange({ ...value, autoPost })}
-      />
+      {acrossCurrencies ? (
+        <ListRow
+          title={t('recurring.status.asks')}
+          subtitle={t('recurring.autoPostHints.acrossCurrencies')}
+          trailing={<Icon name="hand-left-outline" colour="muted" />}
+        />
+      ) : (
+        <SwitchRow
+          title={t('recurring.autoPost')}
+          subtitle={t(
+            `recurring.autoPostHints.${automatic ? 'automatic' : 'asks'}`,
+          )}
+          testID="schedule-auto"
+          value={automatic}
+          onChange={autoPost => onChange({ ...value, autoPost })}
+        />
+      )}
       {!badEnd && !props.idle && (
         <OutlookNotice {...props} automatic={automatic} />
       )}
@@ -93,7 +99,7 @@ export function ScheduleFields(props: ScheduleFieldsProps): ReactElement {
 }
 
 function OutlookNotice({
-  value: { frequency, endDate },
+  value,
   startDate,
   ruleId,
   postsFirst,
@@ -101,12 +107,7 @@ function OutlookNotice({
 }: ScheduleFieldsProps & { automatic: boolean }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const ledger = useLedger();
-  const today = useToday();
-  const { count, first } = useMemo(
-    () => outlookOf(ledger, { frequency, startDate, endDate }, ruleId, today),
-    [ledger, frequency, startDate, endDate, ruleId, today],
-  );
+  const { count, first } = useOutlook({ ...value, startDate }, ruleId);
 
   function describe(): string {
     if (first === null) {
