@@ -2,15 +2,24 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import { appLock } from '../../state/lock/appLock';
+import { BarePage } from './components/BarePage';
 import { Intro } from './components/Intro';
 import { NewPin } from './components/NewPin';
 import { NewRecoveryCode } from './components/NewRecoveryCode';
 
-export function FirstRunPinStep({
-  onDone,
-}: {
+interface StepProps {
   onDone: () => void;
-}): ReactElement {
+}
+
+export function FirstRunPinStep(props: StepProps): ReactElement {
+  return (
+    <BarePage>
+      <Step {...props} />
+    </BarePage>
+  );
+}
+
+function Step({ onDone }: StepProps): ReactElement {
   const { t } = useTranslation();
   // The app was closed between setting a PIN and finishing first run.
   const [hadPin] = useState(() => appLock.getState().hasPin);
