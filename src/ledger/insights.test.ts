@@ -28,7 +28,7 @@ const ledger = ledgerWith(entries, {
 it('reads a finished month against the whole month before', () => {
   expect(insightsOf(ledger, FEBRUARY, '2027-03-15')).toMatchObject({
     top: { category: { categoryId: 'rent', amountMinor: 7500 } },
-    change: { percent: 25, previousMinor: 10_000, running: false },
+    change: { difference: { percent: 25 }, running: false },
     daily: { amountMinor: 446, days: 28 },
     budgets: {
       count: 2,
@@ -42,7 +42,10 @@ it('reads a finished month against the whole month before', () => {
 
 it('reads a running month up to today, against the same days', () => {
   expect(insightsOf(ledger, FEBRUARY, '2027-02-10')).toMatchObject({
-    change: { currentMinor: 5000, previousMinor: 4000, running: true },
+    change: {
+      difference: { deltaMinor: 1000, previousMinor: 4000 },
+      running: true,
+    },
     daily: { amountMinor: 500, days: 10 },
   });
 });
@@ -50,8 +53,7 @@ it('reads a running month up to today, against the same days', () => {
 it('gives no percentage against nothing', () => {
   const january: Period = { kind: 'month', month: '2027-01' };
   expect(insightsOf(ledger, january, '2027-03-15').change).toMatchObject({
-    currentMinor: 10_000,
-    percent: null,
+    difference: { deltaMinor: 10_000, percent: null },
   });
 });
 
@@ -73,7 +75,10 @@ it('does not count a limit that is exactly used up as over', () => {
 it('says which rate is missing, also when only the month before needs it', () => {
   const abroad = ledgerWith([expense('2027-01-09', 300, { accountId: 'yen' })]);
   const { change, top } = insightsOf(abroad, FEBRUARY, '2027-03-15');
-  expect(change?.gaps.missingRates).toEqual(['JPY']);
+  expect(change).toMatchObject({
+    difference: null,
+    gaps: { missingRates: ['JPY'] },
+  });
   expect(top).toMatchObject({ category: null, gaps: { missingRates: [] } });
 });
 
@@ -83,7 +88,9 @@ it('is finite for any ledger, and the same after a transfer', () => {
     fc.property(anyLedger, anyKind, anyDay, anyDay, (any, kind, day, today) => {
       const period = { kind, month: day.slice(0, 7) };
       const insights = insightsOf(any, period, today);
-      expect(Number.isFinite(insights.change?.percent ?? 0)).toBe(true);
+      expect(Number.isFinite(insights.change?.difference?.percent ?? 0)).toBe(
+        true,
+      );
       expect(Number.isSafeInteger(insights.daily?.amountMinor ?? 0)).toBe(true);
       const moved = ledgerWith(
         [...Object.values(any.months).flat(), transfer(day, 30_000)],

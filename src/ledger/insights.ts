@@ -1,16 +1,15 @@
 import { type BudgetStatus, budgetStatuses } from './budgets';
 import { countDays, type Day } from './calendar';
+import { type Difference, differencesOf } from './comparison';
 import type { Ledger } from './ledger';
 import { scaleAmount } from './money';
-import { type Comparison, comparisonOf, type Period, rangeOf } from './periods';
+import { type Comparison, type Period, rangeOf } from './periods';
 import { type CategoryTotal, totalsOf } from './totals';
 import { type Gaps, mergeGaps } from './valuation';
 
 export interface SpendingChange extends Comparison {
-  currentMinor: number;
-  previousMinor: number;
-  /** Null when nothing was spent before. */
-  percent: number | null;
+  /** Null when neither period has spending, or a figure is incomplete. */
+  difference: Difference | null;
   gaps: Gaps;
 }
 
@@ -30,21 +29,17 @@ export interface Insights {
   budgets: { over: BudgetStatus[]; count: number; gaps: Gaps };
 }
 
-/** To a tenth of a percent. Null against nothing. */
-export function percentChange(now: number, before: number): number | null {
-  return before === 0 ? null : scaleAmount(now - before, 1000, before) / 10;
-}
-
-function changeOf(ledger: Ledger, comparison: Comparison): SpendingChange {
-  const current = totalsOf(ledger, { range: comparison.current });
-  const previous = totalsOf(ledger, { range: comparison.previous });
-  return {
-    ...comparison,
-    currentMinor: current.expense,
-    previousMinor: previous.expense,
-    percent: percentChange(current.expense, previous.expense),
-    gaps: mergeGaps([current.gaps.expense, previous.gaps.expense]),
-  };
+function changeOf(ledger: Ledger, period: Period, today: Day): SpendingChange {
+  const scope = { period, kind: 'expense' } as const;
+  const { total, current, previous, running } = differencesOf(
+    ledger,
+    scope,
+    today,
+  );
+  const gaps = mergeGaps(
+    [current, previous].map(range => totalsOf(ledger, { range }).gaps.expense),
+  );
+  return { difference: total, current, previous, running, gaps };
 }
 
 function dailyOf(ledger: Ledger, { current }: Comparison): DailyAverage {
@@ -65,16 +60,15 @@ export function insightsOf(
   const { monthStartDay } = ledger.settings;
   const range = rangeOf(period, monthStartDay);
   const { categories, gaps } = totalsOf(ledger, { range });
-  const comparison = comparisonOf(period, monthStartDay, today);
-  const hasBegun = range.from <= today;
+  const change = range.from <= today ? changeOf(ledger, period, today) : null;
   const statuses = budgetStatuses(ledger, period);
   const top = categories.find(
     total => total.kind === 'expense' && total.amountMinor > 0,
   );
   return {
     top: { category: top ?? null, gaps: gaps.expense },
-    change: hasBegun ? changeOf(ledger, comparison) : null,
-    daily: hasBegun ? dailyOf(ledger, comparison) : null,
+    change,
+    daily: change && dailyOf(ledger, change),
     budgets: {
       over: statuses
         .filter(status => status.level === 'over')

@@ -25,13 +25,15 @@ describe('income against expense', () => {
       { settings: { monthStartDay: 25 } },
     );
     const { columns } = cashFlowOf(ledger, { kind: 'month', month: '2027-01' });
-    expect(columns.map(one => [one.month, one.income, one.expense])).toEqual([
-      ['2026-08', 0, 0],
-      ['2026-09', 0, 0],
-      ['2026-10', 0, 0],
-      ['2026-11', 0, 0],
-      ['2026-12', 0, 700],
-      ['2027-01', 900, 0],
+    expect(
+      columns.map(one => [one.range.from, one.income, one.expense]),
+    ).toEqual([
+      ['2026-08-25', 0, 0],
+      ['2026-09-25', 0, 0],
+      ['2026-10-25', 0, 0],
+      ['2026-11-25', 0, 0],
+      ['2026-12-25', 0, 700],
+      ['2027-01-25', 900, 0],
     ]);
   });
 
@@ -41,8 +43,8 @@ describe('income against expense', () => {
       expense('2023-06-15', 5),
     ]);
     const range = { from: '2023-06-15', to: '2027-01-06' };
-    const { unit, columns } = cashFlowOf(ledger, { kind: 'custom', ...range });
-    expect(unit).toBe('year');
+    const { columns } = cashFlowOf(ledger, { kind: 'custom', ...range });
+    expect(columns[0].unit).toBe('year');
     expect(columns.map(one => one.expense)).toEqual([5, 0, 0, 0, 0]);
     expect(columns.at(-1)?.range).toEqual({ from: '2027-01-01', to: range.to });
   });
@@ -73,10 +75,11 @@ describe('the net worth line', () => {
     { accounts: [account('bank', { openingBalanceMinor: 100_000 })] },
   );
 
-  it('runs day by day and stops at today', () => {
+  it('runs day by day from the opening figure, and stops at today', () => {
     const { points, latest } = netWorthTrendOf(ledger, JANUARY, '2027-01-03');
-    expect(points).toHaveLength(31);
-    expect(points.slice(0, 4).map(point => point.amountMinor)).toEqual([
+    expect(points).toHaveLength(32);
+    expect(points.slice(0, 5).map(point => point.amountMinor)).toEqual([
+      100_000,
       95_450,
       95_450,
       96_450,
@@ -95,7 +98,7 @@ describe('the net worth line', () => {
 
   it('keeps to few points over centuries', () => {
     const { points, latest } = netWorthTrendOf(ledger, ALL_TIME, '2027-01-03');
-    expect(points.length).toBeLessThanOrEqual(62);
+    expect(points.length).toBeLessThanOrEqual(63);
     expect(latest?.amountMinor).toBe(96_450);
   });
 
@@ -115,7 +118,7 @@ describe('the net worth line', () => {
         });
         const days = trend.points.map(point => point.day);
         expect(days).toEqual([...new Set(days)].sort());
-        expect(days[0] >= range.from).toBe(true);
+        expect(days[1] >= range.from).toBe(true);
       }),
     );
   });

@@ -1,4 +1,4 @@
-import { balancesOn, balancesOnDays, netWorthOf } from './balances';
+import { balancesOnDays, netWorthOf } from './balances';
 import {
   addMonths,
   addToDay,
@@ -9,35 +9,19 @@ import {
   type Month,
 } from './calendar';
 import { absentMonthsIn, type Ledger } from './ledger';
-import { remember } from './memo';
+import { monthSpans, type Span, spansOf } from './overTime';
 import { monthRange, type Period, rangeOf, splitByMonth } from './periods';
 import { type Totals, totalsByColumn, totalsOf } from './totals';
 import { type Gaps, mergeGaps } from './valuation';
 
 /** One month alone shows no trend, so the months before it stand beside it. */
 const MONTHS_IN_VIEW = 6;
-const MAX_MONTH_COLUMNS = 36;
+const LONGEST_QUARTER = 92;
 const MAX_LINE_POINTS = 62;
 
-interface MonthPart {
-  month: Month;
-  range: DayRange;
-}
-
 export interface CashFlow {
-  unit: 'month' | 'year';
-  /** A year's column carries its first month. */
-  columns: (MonthPart & Totals)[];
+  columns: (Span & Totals)[];
   gaps: Gaps;
-}
-
-function joinByYear(months: readonly MonthPart[]): MonthPart[] {
-  const years = new Map<string, MonthPart>();
-  for (const part of months) {
-    const year = remember(years, part.month.slice(0, 4), () => ({ ...part }));
-    year.range = { from: year.range.from, to: part.range.to };
-  }
-  return [...years.values()];
 }
 
 /** Income and expense by budget month, or by year over a long range. */
@@ -51,37 +35,31 @@ export function cashFlowOf(ledger: Ledger, period: Period): CashFlow {
           MONTHS_IN_VIEW,
         )
       : rangeOf(period, monthStartDay);
-  const months = splitByMonth(range, monthStartDay);
-  const unit = months.length > MAX_MONTH_COLUMNS ? 'year' : 'month';
+  const spans = monthSpans(range, monthStartDay);
   // Months outside the period share no total, so each is rounded as its dashboard is.
   const columns =
     period.kind === 'month'
-      ? months.map(part => ({ ...part, ...totalsOf(ledger, part) }))
-      : totalsByColumn(ledger, unit === 'year' ? joinByYear(months) : months);
-  return {
-    unit,
-    columns,
-    gaps: mergeGaps(columns.map(column => column.gaps.net)),
-  };
+      ? spans.map(span => ({ ...span, ...totalsOf(ledger, span) }))
+      : totalsByColumn(ledger, spans);
+  return { columns, gaps: mergeGaps(columns.map(column => column.gaps.net)) };
 }
 
 export interface NetWorthTrend {
-  /** Net worth at the end of each day; null after today. */
+  /** Net worth at the end of some days, from the one before the range; null after today. */
   points: { day: Day; amountMinor: number | null }[];
   /** The line's last point, with its change since the range began. Null if that lies ahead. */
   latest: { day: Day; amountMinor: number; changeMinor: number } | null;
   gaps: Gaps;
 }
 
-/** Each day, or one every few weeks, always with the range's last and with today. */
-function sampleDays(range: DayRange, today: Day): Day[] {
-  const length = countDays(range);
-  const step =
-    length <= MAX_LINE_POINTS ? 1 : 7 * Math.ceil(length / 7 / MAX_LINE_POINTS);
-  const count = Math.ceil(length / step);
-  const days = Array.from({ length: count }, (_, index) =>
-    addToDay(range.to, (index + 1 - count) * step),
-  );
+/** Days, or month ends beyond a quarter, thinned but always with the range's last day and today. */
+function sampleDays(range: DayRange, startDay: number, today: Day): Day[] {
+  const all =
+    countDays(range) <= LONGEST_QUARTER
+      ? daysOf(range)
+      : splitByMonth(range, startDay).map(month => month.range.to);
+  const every = Math.ceil(all.length / MAX_LINE_POINTS);
+  const days = all.filter((_, index) => (all.length - 1 - index) % every === 0);
   const reached = today < range.from ? -1 : days.findIndex(day => day >= today);
   return days.map((day, index) => (index === reached ? today : day));
 }
@@ -91,27 +69,30 @@ export function netWorthTrendOf(
   range: DayRange,
   today: Day,
 ): NetWorthTrend {
-  const days = sampleDays(range, today);
-  const past = days.filter(day => day <= today);
-  const amounts = balancesOnDays(ledger, past).map(
-    balances => netWorthOf(ledger, balances).amountMinor,
+  const days = [
+    addToDay(range.from, -1),
+    ...sampleDays(range, ledger.settings.monthStartDay, today),
+  ];
+  const past = today < range.from ? [] : days.filter(day => day <= today);
+  const worths = balancesOnDays(ledger, past).map(balances =>
+    netWorthOf(ledger, balances),
   );
-  const start = netWorthOf(
-    ledger,
-    balancesOn(ledger, addToDay(range.from, -1)),
-  );
-  const [day, amountMinor] = [past.at(-1), amounts.at(-1)];
+  const [day, first, last] = [past.at(-1), worths[0], worths.at(-1)];
   return {
     points: days.map((sampled, index) => ({
       day: sampled,
-      amountMinor: amounts[index] ?? null,
+      amountMinor: worths[index]?.amountMinor ?? null,
     })),
     latest:
-      day === undefined || amountMinor === undefined
-        ? null
-        : { day, amountMinor, changeMinor: amountMinor - start.amountMinor },
+      day && first && last
+        ? {
+            day,
+            amountMinor: last.amountMinor,
+            changeMinor: last.amountMinor - first.amountMinor,
+          }
+        : null,
     gaps: mergeGaps([
-      start.gaps,
+      last?.gaps ?? {},
       { unreadableMonths: absentMonthsIn(ledger, 'unreadable', range) },
     ]),
   };
@@ -130,12 +111,11 @@ export function runningTotalsOf(
   month: Month,
   today: Day,
 ): RunningTotals {
-  const columns = totalsByColumn(
-    ledger,
-    daysOf(monthRange(month, ledger.settings.monthStartDay)).map(day => ({
-      range: { from: day, to: day },
-    })),
+  const { days } = spansOf(
+    { period: { kind: 'month', month }, kind: 'expense' },
+    ledger.settings.monthStartDay,
   );
+  const columns = totalsByColumn(ledger, days);
   const lastUsed = columns
     .filter(({ categories }) => categories.length > 0)
     .at(-1);

@@ -44,15 +44,19 @@ export function LegendEntry({
   );
 }
 
-export function Legend({
-  items,
-}: {
+interface LegendProps {
   items: readonly LegendItem[];
-}): ReactElement {
+  /** Two even columns, which line the values up. */
+  grid?: boolean;
+}
+
+export function Legend({ items, grid }: LegendProps): ReactElement {
   return (
-    <View style={styles.legend}>
+    <View style={[styles.legend, grid && styles.grid]}>
       {items.map((item, index) => (
-        <LegendEntry key={index} {...item} />
+        <View key={index} style={grid ? styles.half : styles.natural}>
+          <LegendEntry {...item} />
+        </View>
       ))}
     </View>
   );
@@ -65,11 +69,13 @@ const styles = StyleSheet.create({
     columnGap: space.lg,
     rowGap: space.sm,
   },
+  grid: { justifyContent: 'space-between' },
+  half: { width: '46%' },
+  natural: { maxWidth: '100%' },
   entry: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    maxWidth: '100%',
   },
   label: { flexGrow: 1, flexShrink: 1 },
   dot: { width: 10, height: 10 },

@@ -15,17 +15,19 @@ export const reports = {
   },
   notBegun: 'Dieser Zeitraum hat noch nicht begonnen.',
   top: {
-    label: 'Größte Kategorie',
+    label: 'Top-Kategorie',
     none: 'Keine Ausgaben in diesem Zeitraum.',
   },
   change: {
-    label: 'Ausgaben im Vergleich',
+    label: 'Ausgaben',
     new: 'Neu',
-    against: '{{amount}} im Zeitraum {{range}}',
-    sameDays: '{{amount}} an denselben Tagen zuvor, {{range}}',
+    nothing: 'Nichts zu vergleichen.',
+    incomplete: 'Die Zahlen sind unvollständig.',
+    against: 'Gegenüber {{amount}}\n{{range}}',
+    sameDays: 'Gegenüber {{amount}} an denselben Tagen\n{{range}}',
   },
   overBudget: {
-    label: 'Über dem Budget',
+    label: 'Über Budget',
     count: '{{over, number}} von {{all, number}}',
     excess: '{{name}}: {{amount}} drüber',
     more: 'und {{count, number}} weitere',
@@ -34,7 +36,7 @@ export const reports = {
     custom: 'Limits gelten für ganze Monate.',
   },
   daily: {
-    label: 'Schnitt pro Tag',
+    label: 'Tagesschnitt',
     days_one: 'Ausgaben an {{count, number}} Tag',
     days_other: 'Ausgaben an {{count, number}} Tagen',
   },
@@ -43,9 +45,12 @@ export const reports = {
   },
   cashFlow: {
     title: 'Einnahmen und Ausgaben',
+    income: 'Einnahmen',
+    expense: 'Ausgaben',
+    net: 'Saldo',
     month: 'Nach Monat',
     year: 'Nach Jahr',
-    withEarlier: 'Mit den Monaten davor',
+    withEarlier: 'Neben den Monaten davor',
     none: 'Keine Einnahmen oder Ausgaben in dieser Zeit.',
   },
   netWorth: {

@@ -18,10 +18,12 @@ export const reports = {
     none: 'No spending in this period.',
   },
   change: {
-    label: 'Change in spending',
+    label: 'Spending',
     new: 'New',
-    against: '{{amount}} in {{range}}',
-    sameDays: '{{amount}} on the same days before, {{range}}',
+    nothing: 'Nothing to compare.',
+    incomplete: 'The figures are incomplete.',
+    against: 'Against {{amount}}\n{{range}}',
+    sameDays: 'Against {{amount}} on the same days\n{{range}}',
   },
   overBudget: {
     label: 'Over budget',
@@ -42,9 +44,12 @@ export const reports = {
   },
   cashFlow: {
     title: 'Income and expense',
+    income: 'Income',
+    expense: 'Expense',
+    net: 'Net',
     month: 'By month',
     year: 'By year',
-    withEarlier: 'With the months before',
+    withEarlier: 'Beside the months before',
     none: 'No income or expenses in this time.',
   },
   netWorth: {

@@ -5,14 +5,14 @@ import { useFormats } from '../../../components/format/useFormats';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Divider } from '../../../components/ui/Divider';
-import { FitText } from '../../../components/ui/FitText';
 import { Row } from '../../../components/ui/Row';
 import { Stack } from '../../../components/ui/Stack';
-import { monthRange, type Period, rangeOf } from '../../../ledger/periods';
+import { type Period, rangeOf } from '../../../ledger/periods';
 import { totalsOf } from '../../../ledger/totals';
 import { cashFlowOf } from '../../../ledger/trends';
 import { useLedger } from '../../../state/LedgerProvider';
 import { GapTags } from '../../common/GapTags';
+import { useSpanLabels } from '../../spending/hooks/useSpanLabels';
 import { useFlowSeries } from '../useFlowSeries';
 
 const FIGURES = ['income', 'expense', 'net'] as const;
@@ -22,31 +22,28 @@ export function CashFlowCard({ period }: { period: Period }): ReactElement {
   const formats = useFormats();
   const ledger = useLedger();
   const series = useFlowSeries();
+  const labelsOf = useSpanLabels();
   const { baseCurrency, monthStartDay } = ledger.settings;
   const flow = useMemo(() => cashFlowOf(ledger, period), [ledger, period]);
   const totals = totalsOf(ledger, { range: rangeOf(period, monthStartDay) });
 
-  const columns = flow.columns.map(({ month, range, income, expense }) => {
-    const whole = monthRange(month, monthStartDay);
-    const isWhole = whole.from === range.from && whole.to === range.to;
-    return {
-      id: month,
-      label:
-        flow.unit === 'year' ? month.slice(0, 4) : formats.monthShort(month),
-      title: isWhole ? formats.month(month) : formats.range(range),
-      values: [income, expense],
-    };
-  });
+  const unit = flow.columns[0]?.unit === 'year' ? 'year' : 'month';
+  const caption = period.kind === 'month' ? 'withEarlier' : unit;
+  const columns = flow.columns.map(column => ({
+    ...labelsOf(column),
+    id: column.range.from,
+    values: [column.income, column.expense],
+  }));
 
   return (
     <Card title={t('reports.cashFlow.title')}>
-      <Row align="flex-start" gap="sm">
+      <Row wrap justify="space-between">
         {FIGURES.map(figure => (
-          <Stack key={figure} accessible grow gap="none">
+          <Stack key={figure} accessible gap="none">
             <AppText variant="caption" colour="muted">
-              {t(`common.${figure}`)}
+              {t(`reports.cashFlow.${figure}`)}
             </AppText>
-            <FitText
+            <AppText
               variant="heading"
               colour={figure === 'net' ? 'text' : figure}
               testID={`trends-${figure}`}
@@ -54,7 +51,7 @@ export function CashFlowCard({ period }: { period: Period }): ReactElement {
               {formats.money(totals[figure], baseCurrency, {
                 signed: figure === 'net',
               })}
-            </FitText>
+            </AppText>
           </Stack>
         ))}
       </Row>
@@ -62,9 +59,7 @@ export function CashFlowCard({ period }: { period: Period }): ReactElement {
       {flow.columns.some(column => column.categories.length > 0) ? (
         <>
           <AppText variant="detail" colour="muted">
-            {t(
-              `reports.cashFlow.${period.kind === 'month' ? 'withEarlier' : flow.unit}`,
-            )}
+            {t(`reports.cashFlow.${caption}`)}
           </AppText>
           <ColumnChart
             grouped

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { FigureTile } from '../../../components/ui/FigureTile';
 import { Stack } from '../../../components/ui/Stack';
@@ -27,7 +28,7 @@ export function InsightTile({
       {...tile}
       value={value}
       badge={
-        <Stack gap="xs">
+        <Stack gap="xs" style={styles.details}>
           <AppText
             variant="caption"
             colour="muted"
@@ -41,3 +42,7 @@ export function InsightTile({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  details: { alignSelf: 'stretch' },
+});

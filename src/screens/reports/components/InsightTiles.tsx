@@ -5,9 +5,11 @@ import { Row } from '../../../components/ui/Row';
 import { type Insights, insightsOf } from '../../../ledger/insights';
 import { getById, type Ledger } from '../../../ledger/ledger';
 import type { Period } from '../../../ledger/periods';
+import { hasGaps } from '../../../ledger/valuation';
 import { useLedger } from '../../../state/LedgerProvider';
 import { useToday } from '../../../state/useToday';
 import { useAppNavigation } from '../../common/routes';
+import { useBaseMoney } from '../../spending/hooks/useBaseMoney';
 import { InsightTile } from './InsightTile';
 
 const NAMED_EXCESSES = 2;
@@ -20,7 +22,7 @@ interface TileProps {
 
 function TopTile({ ledger, period, insights }: TileProps): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormats();
+  const money = useBaseMoney();
   const navigation = useAppNavigation();
   const { category: total, gaps } = insights.top;
   const category = total && getById(ledger.categories, total.categoryId);
@@ -30,11 +32,7 @@ function TopTile({ ledger, period, insights }: TileProps): ReactElement {
       icon="podium-outline"
       colour="warning"
       value={category?.name}
-      detail={
-        total
-          ? money(total.amountMinor, ledger.settings.baseCurrency)
-          : t('reports.top.none')
-      }
+      detail={total ? money(total.amountMinor) : t('reports.top.none')}
       gaps={gaps}
       onPress={
         category
@@ -50,50 +48,56 @@ function TopTile({ ledger, period, insights }: TileProps): ReactElement {
   );
 }
 
-function ChangeTile({ ledger, insights: { change } }: TileProps): ReactElement {
+const DIRECTIONS = {
+  up: { icon: 'trending-up', colour: 'expense' },
+  down: { icon: 'trending-down', colour: 'income' },
+  level: { icon: 'remove', colour: 'muted' },
+} as const;
+
+function ChangeTile({ insights: { change } }: TileProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const tile = { label: t('reports.change.label'), testID: 'insight-change' };
+  const money = useBaseMoney();
+  const tile = {
+    ...DIRECTIONS.level,
+    label: t('reports.change.label'),
+    gaps: change?.gaps,
+    testID: 'insight-change',
+  };
   if (!change) {
-    const detail = t('reports.notBegun');
-    return (
-      <InsightTile {...tile} icon="remove" colour="muted" detail={detail} />
-    );
+    return <InsightTile {...tile} detail={t('reports.notBegun')} />;
   }
-  const { currentMinor, previousMinor, percent } = change;
-  const moved =
-    currentMinor > previousMinor
-      ? ({ icon: 'trending-up', colour: 'expense' } as const)
-      : ({ icon: 'trending-down', colour: 'income' } as const);
-  const isLevel = currentMinor === previousMinor;
+  if (!change.difference) {
+    const reason = hasGaps(change.gaps) ? 'incomplete' : 'nothing';
+    return <InsightTile {...tile} detail={t(`reports.change.${reason}`)} />;
+  }
+  const { deltaMinor, previousMinor, percent } = change.difference;
   return (
     <InsightTile
       {...tile}
-      icon={isLevel ? 'remove' : moved.icon}
-      colour={isLevel ? 'muted' : moved.colour}
+      {...(deltaMinor !== 0 && DIRECTIONS[deltaMinor > 0 ? 'up' : 'down'])}
       value={
-        percent === null && !isLevel
+        percent === null
           ? t('reports.change.new')
-          : formats.percent(percent ?? 0, { signed: true })
+          : formats.percent(percent, { signed: true })
       }
       detail={t(`reports.change.${change.running ? 'sameDays' : 'against'}`, {
-        amount: formats.money(previousMinor, ledger.settings.baseCurrency),
+        amount: money(previousMinor),
         range: formats.range(change.previous),
       })}
-      gaps={change.gaps}
     />
   );
 }
 
 function BudgetTile({ ledger, period, insights }: TileProps): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormats();
+  const money = useBaseMoney();
   const navigation = useAppNavigation();
   const { over, count, gaps } = insights.budgets;
   const lines: string[] = over.slice(0, NAMED_EXCESSES).map(status =>
     t('reports.overBudget.excess', {
       name: getById(ledger.categories, status.categoryId).name,
-      amount: money(-(status.leftMinor ?? 0), ledger.settings.baseCurrency),
+      amount: money(-(status.leftMinor ?? 0)),
     }),
   );
   if (over.length > NAMED_EXCESSES) {
@@ -126,16 +130,15 @@ function BudgetTile({ ledger, period, insights }: TileProps): ReactElement {
   );
 }
 
-function DailyTile({ ledger, insights: { daily } }: TileProps): ReactElement {
+function DailyTile({ insights: { daily } }: TileProps): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormats();
-  const { baseCurrency } = ledger.settings;
+  const money = useBaseMoney();
   return (
     <InsightTile
       label={t('reports.daily.label')}
       icon="calendar-outline"
       colour="transfer"
-      value={daily ? money(daily.amountMinor, baseCurrency) : undefined}
+      value={daily ? money(daily.amountMinor) : undefined}
       detail={
         daily
           ? t('reports.daily.days', { count: daily.days })

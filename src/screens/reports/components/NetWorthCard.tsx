@@ -55,20 +55,22 @@ export function NetWorthCard({ period }: { period: Period }): ReactElement {
             : t('reports.netWorth.change', { amount })}
         </AppText>
       </Stack>
-      <LineChart
-        label={title}
-        currency={baseCurrency}
-        series={[{ label: title, colour: 'transfer' }]}
-        points={points.map(({ day, amountMinor }) => ({
-          id: day,
-          label: spansYears
-            ? `${formats.monthShort(monthOf(day))} ${day.slice(0, 4)}`
-            : formats.dayShort(day),
-          title: formats.dayLong(day),
-          values: [amountMinor],
-        }))}
-        testID="net-worth-line"
-      />
+      {points.some(point => point.amountMinor) && (
+        <LineChart
+          label={title}
+          currency={baseCurrency}
+          series={[{ label: title, colour: 'transfer' }]}
+          points={points.map(({ day, amountMinor }) => ({
+            id: day,
+            label: spansYears
+              ? `${formats.monthShort(monthOf(day))} ${day.slice(0, 4)}`
+              : formats.dayShort(day),
+            title: formats.dayLong(day),
+            values: [amountMinor],
+          }))}
+          testID="net-worth-line"
+        />
+      )}
       <GapTags gaps={gaps} />
     </Card>
   );

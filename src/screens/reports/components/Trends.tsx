@@ -6,6 +6,7 @@ import { useLedgerPart } from '../../../state/LedgerProvider';
 import { useAppNavigation } from '../../common/routes';
 import { WhenLoaded } from '../../common/WhenLoaded';
 import { CashFlowCard } from './CashFlowCard';
+import { CategoriesCard } from './CategoriesCard';
 import { InsightTiles } from './InsightTiles';
 import { NetWorthCard } from './NetWorthCard';
 
@@ -29,6 +30,7 @@ export function Trends({ period }: { period: Period }): ReactElement {
   return (
     <WhenLoaded>
       <InsightTiles period={period} />
+      <CategoriesCard period={period} />
       <CashFlowCard period={period} />
       <NetWorthCard period={period} />
     </WhenLoaded>
