@@ -63,12 +63,20 @@ function Tabs(): ReactElement {
   );
 }
 
-export function Navigation(): ReactElement {
+const DASHBOARD = { routes: [{ name: 'Tabs' }] };
+
+/** With `atDashboard` it ignores the browser's address, which may be left from before a reset. */
+export function Navigation({
+  atDashboard,
+}: {
+  atDashboard: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <NavigationContainer
       theme={theme}
       linking={linking}
+      initialState={atDashboard ? DASHBOARD : undefined}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       <Stack.Navigator screenOptions={screenOptions}>

@@ -26,6 +26,7 @@ export const common = {
   income: 'Einnahme',
   expense: 'Ausgabe',
   transfer: 'Umbuchung',
+  totals: { income: 'Einnahmen', expense: 'Ausgaben' },
   net: 'Saldo',
   netWorth: 'Vermögen',
   total: 'Gesamt',

@@ -26,6 +26,7 @@ export const common = {
   income: 'Income',
   expense: 'Expense',
   transfer: 'Transfer',
+  totals: { income: 'Income', expense: 'Expenses' },
   net: 'Net',
   netWorth: 'Net worth',
   total: 'Total',

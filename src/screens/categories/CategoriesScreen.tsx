@@ -53,7 +53,7 @@ export function CategoriesScreen(): ReactElement {
         label={t('pickers.types')}
         options={KINDS.map(id => ({
           id,
-          label: t(`common.${id}`),
+          label: t(`common.totals.${id}`),
           testID: `kind-${id}`,
         }))}
         value={kind}

@@ -41,7 +41,7 @@ export function FigureTiles({ month }: { month: Month }): ReactElement {
     return (
       <FigureTile
         {...figure(totals[kind], totals.gaps[kind])}
-        label={t(`common.${kind}`)}
+        label={t(`common.totals.${kind}`)}
         icon={KIND_ICONS[kind]}
         colour={kind}
         valueColour={kind}
