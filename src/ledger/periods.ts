@@ -28,6 +28,11 @@ export function budgetMonthOf(day: Day, startDay: number): Month {
   return day >= firstDayOf(month, startDay) ? month : addMonths(month, -1);
 }
 
+/** From 1 to 4. */
+export function quarterOf(month: Month): number {
+  return Math.ceil(Number(month.slice(5)) / MONTHS_IN.quarter);
+}
+
 export function monthRange(
   month: Month,
   startDay: number,

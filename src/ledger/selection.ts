@@ -22,6 +22,8 @@ export interface Selection {
   hasBalances: boolean;
   /** Months in the period whose entries are missing. */
   unreadableMonths: Month[];
+  /** Some of the period is not in memory yet. */
+  isLoading: boolean;
 }
 
 function spanOf(entries: readonly Entry[], missing: Month[]): DayRange {
@@ -49,11 +51,32 @@ export function select(ledger: Ledger, scope: SelectionScope): Selection {
     ),
     hasBalances: !categoryIds?.length && !types?.length,
     unreadableMonths,
+    isLoading: absentMonthsIn(ledger, 'loading', range).length > 0,
   };
 }
 
-/** The ledger as if it held only entries that pass the filters, in any period. Its balances mean nothing. */
+/** The one account whose every movement is selected, if there is one. */
+export function statementAccount({
+  scope,
+  accounts,
+  hasBalances,
+}: Selection): Account | undefined {
+  return hasBalances && scope.accountIds?.length === 1
+    ? accounts[0]
+    : undefined;
+}
+
+/** The ledger as if it held only what passes the filters, in any period. Its balances mean nothing. */
 export function narrowLedger(ledger: Ledger, scope: SelectionScope): Ledger {
-  const entries = findEntries(ledger, { ...scope, range: ALL_TIME });
-  return { ...ledger, months: Object.fromEntries(groupByMonth(entries)) };
+  const { accountIds = [], categoryIds = [], types = [] } = scope;
+  if (accountIds.length + categoryIds.length + types.length === 0) {
+    return ledger;
+  }
+  const budgets = ledger.budgets.filter(
+    ({ categoryId }) =>
+      (types.length === 0 || types.includes('expense')) &&
+      (categoryIds.length === 0 || categoryIds.includes(categoryId)),
+  );
+  const months = groupByMonth(findEntries(ledger, scope));
+  return { ...ledger, budgets, months: Object.fromEntries(months) };
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { type Period, rangeOf } from '../../ledger/periods';
+import { type Period, quarterOf, rangeOf } from '../../ledger/periods';
 import { useFormats } from './useFormats';
 
 interface PeriodLabel {
@@ -16,7 +16,7 @@ export function usePeriodLabel(period: Period, startDay: number): PeriodLabel {
     return { label: days };
   }
   const year = period.month.slice(0, 4);
-  const quarter = Math.ceil(Number(period.month.slice(5)) / 3);
+  const quarter = quarterOf(period.month);
   const labels = {
     month: formats.month(period.month),
     quarter: t('common.period.quarterOfYear', { quarter, year }),

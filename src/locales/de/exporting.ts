@@ -1,1 +1,53 @@
-export const exporting = {};
+export const exporting = {
+  title: 'Export & Sicherung',
+  format: 'Format',
+  formats: {
+    csv: {
+      name: 'CSV',
+      purpose: 'Jede Buchung als Zeile, für Tabellen oder die Buchhaltung.',
+    },
+    pdf: {
+      name: 'PDF',
+      purpose:
+        'Ein Bericht zum Drucken oder Weitergeben. Wähle ein einzelnes Konto für einen Auszug.',
+    },
+    json: {
+      name: 'Sicherung',
+      purpose:
+        'Alle deine Daten in einer JSON-Datei, die diese App wiederherstellen kann.',
+    },
+  },
+  dialects: {
+    label: 'Trennzeichen',
+    comma: 'Komma',
+    commaExample: 'Beträge wie 1234.50, passend für englische Tabellen.',
+    semicolon: 'Semikolon',
+    semicolonExample: 'Beträge wie 1234,50, passend für deutsche Tabellen.',
+  },
+  openingRows: 'Anfangssalden',
+  openingRowsHint: 'Ergänzt den Stand jedes Kontos zu Beginn des Zeitraums.',
+  noBalances: 'Nicht möglich mit einem Filter nach Kategorie oder Art.',
+  withEntries: 'Alle Buchungen aufführen',
+  withEntriesHint: 'Ohne sie ist das PDF eine kurze Übersicht.',
+  tooMany:
+    'Ein PDF fasst höchstens {{limit, number}} Buchungen. Nimm CSV für alle oder wähle einen kürzeren Zeitraum.',
+  nothing: 'Nichts zu exportieren',
+  nothingHint: 'Keine Buchung passt, daher gibt es keine Datei.',
+  tryOther: 'Ändere den Zeitraum oder die Filter.',
+  lacksMonths:
+    'Die Buchungen aus {{months}} sind nicht lesbar und fehlen in der Datei.',
+  save: 'Auf dem Gerät speichern',
+  share: 'Teilen',
+  working: 'Datei wird erstellt',
+  saved: 'Datei gespeichert',
+  failed:
+    'Die Datei ließ sich nicht schreiben. Vielleicht ist der Speicher voll. Deine Daten sind unverändert.',
+  pdfFailed:
+    'Das PDF ließ sich nicht erstellen. Vielleicht ist der Speicher voll. Auch ein kürzerer Zeitraum kann helfen.',
+  fileNames: {
+    csv: 'Buchungen',
+    report: 'Bericht',
+    statement: 'Kontoauszug',
+    allTime: 'gesamt',
+  },
+};

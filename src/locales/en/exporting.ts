@@ -1,1 +1,53 @@
-export const exporting = {};
+export const exporting = {
+  title: 'Export & backup',
+  format: 'Format',
+  formats: {
+    csv: {
+      name: 'CSV',
+      purpose: 'Every entry as a row, for a spreadsheet or accounting program.',
+    },
+    pdf: {
+      name: 'PDF',
+      purpose:
+        'A report to print or hand on. Choose one account for a statement.',
+    },
+    json: {
+      name: 'Backup',
+      purpose: 'All your data in one JSON file that this app can restore.',
+    },
+  },
+  dialects: {
+    label: 'Separator',
+    comma: 'Comma',
+    commaExample: 'Amounts read 1234.50, as spreadsheets in English expect.',
+    semicolon: 'Semicolon',
+    semicolonExample:
+      'Amounts read 1234,50, as spreadsheets in much of Europe expect.',
+  },
+  openingRows: 'Opening balances',
+  openingRowsHint: 'Adds each account’s balance at the start of the period.',
+  noBalances: 'Not available with a category or type filter.',
+  withEntries: 'List every entry',
+  withEntriesHint: 'Without them the PDF is a short summary.',
+  tooMany:
+    'A PDF lists at most {{limit, number}} entries. Use CSV for all of them, or choose a shorter period.',
+  nothing: 'Nothing to export',
+  nothingHint: 'No entries match, so there is no file to make.',
+  tryOther: 'Try another period or fewer filters.',
+  lacksMonths:
+    'The entries of {{months}} cannot be read, so the file will lack them.',
+  save: 'Save to device',
+  share: 'Share',
+  working: 'Preparing your file',
+  saved: 'File saved',
+  failed:
+    'Couldn’t write the file. Your device may be out of space. Your data is unchanged.',
+  pdfFailed:
+    'Couldn’t make the PDF. Your device may be out of space. A shorter period may also help.',
+  fileNames: {
+    csv: 'transactions',
+    report: 'report',
+    statement: 'statement',
+    allTime: 'all',
+  },
+};

@@ -1,0 +1,96 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Row } from '../../../components/ui/Row';
+import { Stack } from '../../../components/ui/Stack';
+import { sharing } from '../../../services/sharing';
+import type { Destination } from '../../../services/sharing/types';
+import type { ExportJob } from '../hooks/useExportJob';
+
+interface ExportFooterProps {
+  job: ExportJob;
+  /** Stands above the buttons, unless there is progress or a failure to show. */
+  summary: ReactNode;
+}
+
+export function ExportFooter({
+  job,
+  summary,
+}: ExportFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const { state } = job;
+  const actionOf = (
+    destination: Destination,
+  ): Pick<
+    ComponentProps<typeof Button>,
+    'busy' | 'disabled' | 'onPress' | 'testID'
+  > => ({
+    busy: state.status === 'working' && state.destination === destination,
+    disabled: state.status === 'working',
+    onPress: () => job.start(destination),
+    testID: `export-${destination}`,
+  });
+  return (
+    <Stack>
+      <JobStatus job={job} summary={summary} />
+      <Row align="stretch">
+        {sharing.canShare && (
+          <Button
+            grow
+            variant="secondary"
+            icon="share-outline"
+            label={t('exporting.share')}
+            {...actionOf('share')}
+          />
+        )}
+        <Button
+          grow
+          icon="download-outline"
+          label={t(sharing.canShare ? 'common.save' : 'exporting.save')}
+          {...actionOf('save')}
+        />
+      </Row>
+    </Stack>
+  );
+}
+
+function JobStatus({ job, summary }: ExportFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const { state } = job;
+  if (state.status === 'failed') {
+    const retry = {
+      label: t('common.retry'),
+      onPress: () => job.start(state.destination),
+      testID: 'export-retry',
+    };
+    return (
+      <Notice
+        tone="error"
+        message={state.message}
+        actions={[retry]}
+        testID="export-error"
+      />
+    );
+  }
+  if (state.status === 'idle' || state.progress === null) {
+    return summary;
+  }
+  return (
+    <Row>
+      <Stack grow gap="sm">
+        <AppText variant="detail">{t('exporting.working')}</AppText>
+        <ProgressBar fraction={state.progress} label={t('exporting.working')} />
+      </Stack>
+      <Button
+        compact
+        variant="text"
+        label={t('common.cancel')}
+        onPress={job.cancel}
+        testID="export-cancel"
+      />
+    </Row>
+  );
+}

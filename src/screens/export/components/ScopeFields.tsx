@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ChipRow } from '../../../components/ui/ChipRow';
+import { PeriodPicker } from '../../../components/ui/PeriodPicker';
+import { Stack } from '../../../components/ui/Stack';
+import { useSettings } from '../../../state/LedgerProvider';
+import {
+  AccountsChip,
+  CategoriesChip,
+  TypesChip,
+} from '../../common/filterChips';
+import type { ExportScope } from '../hooks/useExportScope';
+
+export function ScopeFields({ view, change }: ExportScope): ReactElement {
+  return (
+    <Stack gap="sm">
+      <PeriodPicker
+        period={view.period}
+        startDay={useSettings().monthStartDay}
+        onChange={period => change({ period })}
+        allTime={{
+          value: view.allTime,
+          onChange: allTime => change({ allTime }),
+        }}
+      />
+      <ChipRow>
+        <AccountsChip
+          value={view.accountIds}
+          onChange={accountIds => change({ accountIds })}
+        />
+        <CategoriesChip
+          value={view.categoryIds}
+          onChange={categoryIds => change({ categoryIds })}
+        />
+        <TypesChip value={view.types} onChange={types => change({ types })} />
+      </ChipRow>
+    </Stack>
+  );
+}

@@ -1,0 +1,86 @@
+import { useContext, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CoveredContext } from '../../../components/ui/CoveredContext';
+import { showToast } from '../../../components/ui/toast';
+import { stopIfCancelled, type Watcher } from '../../../services/runSteps';
+import type { Destination, SendFile } from '../../../services/sharing/types';
+import { whileInSystemUi } from '../../../state/lock/systemUi';
+
+/** One format's part in an export. */
+export interface FileMaker {
+  /** Null if there is nothing to send, which the maker has explained. */
+  stage(watcher: Watcher): Promise<SendFile | null>;
+  onSent?(): Promise<void>;
+  failureMessage: string;
+}
+
+export type JobState =
+  | { status: 'idle' }
+  | { status: 'working'; destination: Destination; progress: number | null }
+  | { status: 'failed'; destination: Destination; message: string };
+
+export interface ExportJob {
+  state: JobState;
+  start(destination: Destination): void;
+  /** Stops a running job, or puts away its failure. */
+  cancel(): void;
+}
+
+const IDLE: JobState = { status: 'idle' };
+
+export function useExportJob(maker: FileMaker): ExportJob {
+  const { t } = useTranslation();
+  const [state, setState] = useState<JobState>(IDLE);
+  const running = useRef<AbortController | null>(null);
+  const covered = useContext(CoveredContext);
+
+  async function run(
+    destination: Destination,
+    { signal }: AbortController,
+  ): Promise<void> {
+    const show = (next: JobState): void => {
+      if (!signal.aborted) {
+        setState(next);
+      }
+    };
+    const onProgress = (progress: number | null): void =>
+      show({ status: 'working', destination, progress });
+    try {
+      onProgress(null);
+      const send = await maker.stage({ signal, onProgress });
+      stopIfCancelled({ signal });
+      onProgress(null);
+      const delivery = send
+        ? await whileInSystemUi(() => send(destination))
+        : 'cancelled';
+      if (delivery !== 'cancelled') {
+        await maker.onSent?.();
+      }
+      if (delivery === 'saved') {
+        showToast({ message: t('exporting.saved'), tone: 'success' });
+      }
+      show(IDLE);
+    } catch {
+      show({ status: 'failed', destination, message: maker.failureMessage });
+    }
+  }
+
+  function cancel(): void {
+    running.current?.abort();
+    running.current = null;
+    setState(IDLE);
+  }
+
+  // No share sheet may open over the lock, or after the user has left the screen.
+  useEffect(() => cancel, [covered]);
+
+  return {
+    state,
+    cancel,
+    start(destination) {
+      running.current?.abort();
+      running.current = new AbortController();
+      void run(destination, running.current);
+    },
+  };
+}
