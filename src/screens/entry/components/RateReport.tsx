@@ -7,8 +7,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Stack } from '../../../components/ui/Stack';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
-import { decimalMarkOf } from '../../../ledger/money';
-import { checkRate, type Quote } from '../../../ledger/transferRates';
+import { checkRate } from '../../../ledger/transferRates';
 import type { TransferPartProps } from './transferPartProps';
 
 interface RateReportProps extends TransferPartProps {
@@ -27,7 +26,7 @@ export function RateReport({
   offersKeep,
 }: RateReportProps): ReactElement | null {
   const { t } = useTranslation();
-  const { locale } = useFormats();
+  const formats = useFormats();
   const check = checkRate(
     ledger.exchangeRates,
     { minor: reading.amountMinor, currency: reading.currency },
@@ -37,22 +36,20 @@ export function RateReport({
     return null;
   }
   const { implied, stored, far, isNew } = check;
-  const describe = (quote: Quote): string =>
-    `1 ${quote.base} = ${quote.ratePerBase.replace('.', decimalMarkOf(locale))} ${quote.currency}`;
 
   return (
     <Stack gap="sm">
       <Row gap="sm">
         <Icon name="swap-horizontal" size={16} colour="transfer" />
         <AppText variant="label" testID="transfer-rate">
-          {describe(implied)}
+          {formats.rate(implied)}
         </AppText>
       </Row>
       {far && stored && (
         <Notice
           tone="warning"
           testID="transfer-rate-far"
-          message={t('entry.rate.far', { rate: describe(stored) })}
+          message={t('entry.rate.far', { rate: formats.rate(stored) })}
         />
       )}
       {offersKeep && isNew && (
@@ -60,7 +57,7 @@ export function RateReport({
           title={t('entry.rate.keep')}
           subtitle={
             stored
-              ? t('entry.rate.keepReplaces', { rate: describe(stored) })
+              ? t('entry.rate.keepReplaces', { rate: formats.rate(stored) })
               : t('entry.rate.keepFirst')
           }
           testID="transfer-keep-rate"
