@@ -18,8 +18,8 @@ function whyNotJson(text: string): FileProblem {
   if (!text.startsWith('{')) {
     return CSV_START.test(text.slice(0, 500)) ? 'csv' : 'notABackup';
   }
-  // A cut can fall after a record's brace too, but the file's own follows a list, an object or a line break.
-  const isClosed = /(?:[\]}]\s*|\n)}$/.test(text.slice(-100));
+  // A cut can fall after a record's brace too, but the file's own follows a list, an object, a stray comma or a line break.
+  const isClosed = /(?:[\]},]\s*|\n)}$/.test(text.slice(-100));
   return isClosed ? 'brokenJson' : 'cutOff';
 }
 

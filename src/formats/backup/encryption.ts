@@ -23,7 +23,8 @@ const TAG_BYTES = 16;
 /** 32 MB, and a few seconds on a phone, whose engine has no compiler for this. */
 const COST = { N: 2 ** 15, r: 8, p: 1 };
 /** Four times our own. A file cannot ask for more time or memory than this. */
-const MAX_COST = 2 ** 17 * 8;
+const MAX_N = 2 ** 17;
+const MAX_COST = MAX_N * COST.r;
 const SLICE_MS = 40;
 
 function base64Of(count: number): z.ZodString {
@@ -38,6 +39,7 @@ const parametersSchema = z
     N: z
       .int()
       .min(2)
+      .max(MAX_N)
       .refine(N => Number.isInteger(Math.log2(N))),
     r: z.int().min(1).max(32),
     p: z.int().min(1).max(16),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { isLiability } from '../../ledger/accounts';
+import { isDay } from '../../ledger/calendar';
 import {
   accountSchema,
   budgetSchema,
@@ -11,7 +12,26 @@ import {
 
 // The ledger's own schemas, with what a file may leave out and what is stamped in its place.
 
-const instant = transactionSchema.shape.createdAt;
+const OTHER_INSTANT =
+  /^(\d{4}-\d\d-\d\d)[T ]([\d:.]+)(?:(Z)|([+-]\d\d):?(\d\d))?$/;
+
+/** Instants are ordered as text, so a script's space for the T, or its offset, is written our way. */
+function inOwnForm(value: unknown): unknown {
+  if (typeof value !== 'string' || (value[10] === 'T' && value.endsWith('Z'))) {
+    return value;
+  }
+  const [, day = '', time, utc = '', hours, minutes] =
+    OTHER_INSTANT.exec(value) ?? [];
+  if (!isDay(day)) {
+    return value;
+  }
+  // `toJSON` gives null for an impossible time, which is then refused.
+  return hours
+    ? new Date(`${day}T${time}${hours}:${minutes}`).toJSON()
+    : `${day}T${time}${utc}`;
+}
+
+const instant = z.preprocess(inOwnForm, transactionSchema.shape.createdAt);
 const note = transactionSchema.shape.note
   .nullish()
   .transform(text => text ?? '');
@@ -33,13 +53,19 @@ export const outlineSchema = z.object({
 
 export type Outline = z.infer<typeof outlineSchema>;
 
-export const fileAccountSchema = accountSchema.transform(account => {
-  return isLiability(account.type) && account.openingBalanceMinor > 0
-    ? { ...account, openingBalanceMinor: -account.openingBalanceMinor }
-    : account;
-});
+export const fileAccountSchema = accountSchema
+  .extend({ createdAt: instant })
+  .transform(account => {
+    return isLiability(account.type) && account.openingBalanceMinor > 0
+      ? { ...account, openingBalanceMinor: -account.openingBalanceMinor }
+      : account;
+  });
 
-export const fileTransactionSchema = transactionSchema.extend({ note });
+export const fileTransactionSchema = transactionSchema.extend({
+  note,
+  createdAt: instant,
+  updatedAt: instant,
+});
 
 export const fileTransferSchema = transferSchema
   .extend({ note, createdAt: instant.nullish() })
@@ -62,6 +88,7 @@ export function fileRateSchema(
   const { shape } = exchangeRateSchema;
   return exchangeRateSchema.extend({
     base: shape.base.default(base),
+    updatedAt: instant,
     ratePerBase: z.preprocess(
       rate => (typeof rate === 'number' ? String(rate) : rate),
       shape.ratePerBase,

@@ -1,4 +1,4 @@
-import { chooseInBrowser } from './chooseInBrowser';
+import { chooseInBrowser } from './chooseInBrowser.web';
 import type { PickedText, PickFile } from './types';
 
 async function readText(file: File, maxBytes: number): Promise<PickedText> {

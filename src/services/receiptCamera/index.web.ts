@@ -1,4 +1,4 @@
-import { chooseInBrowser } from '../filePicker/chooseInBrowser';
+import { chooseInBrowser } from '../filePicker/chooseInBrowser.web';
 import { JPEG_QUALITY, keptSize } from './photoSize';
 import type { ReceiptCamera } from './types';
 
