@@ -9,6 +9,7 @@ import {
 } from './ledger';
 import { memoise } from './memo';
 import { sum } from './money';
+import { endsBeforeStart } from './scheduleDates';
 import type {
   Budget,
   CategoryKind,
@@ -134,7 +135,7 @@ export function budgetFault(ledger: Ledger, budget: Budget): Fault | null {
 }
 
 export function ruleFault(ledger: Ledger, rule: RecurringRule): Fault | null {
-  if (rule.endDate !== null && rule.endDate < rule.startDate) {
+  if (endsBeforeStart(rule)) {
     return { field: 'endDate', problem: 'endsBeforeStart' };
   }
   return (

@@ -69,7 +69,6 @@ export const recurring = {
   resume: 'Fortsetzen',
   confirmHint:
     'Wird zum {{date}} gebucht. Ein geänderter Betrag gilt nur für diesen Termin.',
-  fee: 'Gebühr',
   confirmed: '{{name}} zum {{date}} gebucht',
   skipped: '{{name}} zum {{date}} ausgelassen',
   saveAndPost_one: 'Mit 1 Buchung speichern',

@@ -62,7 +62,6 @@ export const recurring = {
   pause: 'Pause',
   resume: 'Resume',
   confirmHint: 'Posts on {{date}}. A changed amount applies to this date only.',
-  fee: 'Fee',
   confirmed: 'Posted {{name}} for {{date}}',
   skipped: 'Skipped {{name}} for {{date}}',
   saveAndPost_one: 'Save and post 1 entry',

@@ -102,7 +102,7 @@ export function ConfirmSheet({
       )}
       {value.fee !== null && (
         <AmountField
-          label={t('recurring.fee')}
+          label={t('entry.fee.label')}
           currency={currency}
           error={errorOf(value.fee, true)}
           value={value.fee}
