@@ -76,7 +76,7 @@ export const lock = {
     change: 'Change PIN',
     recovery: 'New recovery code',
     disable: 'Turn off PIN',
-    present: 'Enter your present PIN',
+    present: 'Enter your current PIN',
     changeHint: 'Then you choose a new one.',
     recoveryHint: 'The new code replaces your earlier one.',
     disableHint: 'The app will then open without a PIN.',

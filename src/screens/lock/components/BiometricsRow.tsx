@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/ui/ListRow';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { showToast } from '../../../components/ui/toast';
 import { secureLock } from '../../../services/secureLock';
@@ -29,16 +30,16 @@ export function BiometricsRow(): ReactElement {
     }
   }
 
-  return (
-    <SwitchRow
-      title={t('lock.biometrics.title')}
-      subtitle={t(
-        available ? 'lock.biometrics.hint' : 'lock.biometrics.unavailable',
-      )}
-      value={biometricsEnabled}
-      disabled={!available && !biometricsEnabled}
-      onChange={change}
-      testID="biometrics"
-    />
+  const row = {
+    title: t('lock.biometrics.title'),
+    subtitle: t(
+      available ? 'lock.biometrics.hint' : 'lock.biometrics.unavailable',
+    ),
+    testID: 'biometrics',
+  };
+  return available || biometricsEnabled ? (
+    <SwitchRow {...row} value={biometricsEnabled} onChange={change} />
+  ) : (
+    <ListRow {...row} />
   );
 }
