@@ -14,6 +14,8 @@ export const spending = {
   shareOfTotal: '{{share}} von {{total}}',
   showInCharts: '{{name}} in den Diagrammen zeigen',
   open: '{{name}} öffnen',
+  selectHint:
+    'Tippe auf ein Segment oder den Ring einer Kategorie, um sie hervorzuheben.',
   showAll: 'Alle Kategorien zeigen',
   topCategories: 'Größte Ausgaben',
   empty: {
@@ -36,7 +38,7 @@ export const spending = {
     new: 'neu',
     spoken: 'Veränderung: {{change}}',
     against: 'Verglichen mit {{period}}',
-    sameDays: 'Bis heute, verglichen mit denselben Tagen davor: {{days}}',
+    sameDays: 'Bisher, verglichen mit denselben Tagen: {{days}}',
     more: '{{amount}} mehr ({{percent}})',
     less: '{{amount}} weniger ({{percent}})',
     same: 'Keine Veränderung',
@@ -58,17 +60,15 @@ export const spending = {
     none: 'Für diesen Zeitraum gibt es kein Limit.',
     notShown:
       'Limits gelten für ganze Monate und alle Konten, daher steht hier keines.',
-    set: 'Limit für {{month}} festlegen',
-    edit: 'Limit für {{month}} ändern',
+    set: 'Limit festlegen',
+    edit: 'Limit ändern',
     limit: 'Limit',
-    perDay: 'Übrig pro Tag',
-    daysLeft_one: 'für heute',
-    daysLeft_other: 'für {{count, number}} Tage',
-    pace: 'Tempo',
-    ahead: 'Zu schnell',
+    perDay_one: 'übrig für heute',
+    perDay_other: 'übrig pro Tag, für {{count, number}} Tage',
+    ahead: 'Über Plan',
     onTrack: 'Im Plan',
-    aheadBy: '{{amount}} über gleichmäßigem Tempo',
-    behindBy: '{{amount}} unter gleichmäßigem Tempo',
+    aheadBy: '{{amount}} mehr als bis heute geplant',
+    behindBy: '{{amount}} weniger als bis heute geplant',
   },
   history: {
     title: 'Zwölf Monate',
@@ -98,6 +98,7 @@ export const spending = {
   rates: {
     title: 'Verwendete Kurse',
     add: 'Kurs eintragen',
+    edit: 'Kurse ändern',
     note: 'Jeder Zeitraum wird zu deinen aktuellen Kursen in {{currency}} bewertet.',
     leftOut_one: 'Eine Buchung über {{amount}} fehlt in der Summe.',
     leftOut_other:

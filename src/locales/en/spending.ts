@@ -14,6 +14,7 @@ export const spending = {
   shareOfTotal: '{{share}} of {{total}}',
   showInCharts: 'Show {{name}} in the charts',
   open: 'Open {{name}}',
+  selectHint: 'Tap a slice or a category’s ring to single it out.',
   showAll: 'Show all categories',
   topCategories: 'Top spending',
   empty: {
@@ -36,7 +37,7 @@ export const spending = {
     new: 'new',
     spoken: 'Change: {{change}}',
     against: 'Compared with {{period}}',
-    sameDays: 'So far, compared with the same days before: {{days}}',
+    sameDays: 'So far, compared with the same days: {{days}}',
     more: '{{amount}} more ({{percent}})',
     less: '{{amount}} less ({{percent}})',
     same: 'No change',
@@ -58,17 +59,15 @@ export const spending = {
     none: 'No limit is set for this period.',
     notShown:
       'Limits are for whole months and all accounts, so none is shown here.',
-    set: 'Set limit for {{month}}',
-    edit: 'Change limit for {{month}}',
+    set: 'Set limit',
+    edit: 'Change limit',
     limit: 'Limit',
-    perDay: 'Left per day',
-    daysLeft_one: 'for today',
-    daysLeft_other: 'for {{count, number}} days',
-    pace: 'Pace',
+    perDay_one: 'left for today',
+    perDay_other: 'left per day, for {{count, number}} days',
     ahead: 'Ahead of pace',
     onTrack: 'On track',
-    aheadBy: '{{amount}} above an even pace',
-    behindBy: '{{amount}} below an even pace',
+    aheadBy: '{{amount}} more than planned by today',
+    behindBy: '{{amount}} less than planned by today',
   },
   history: {
     title: 'Twelve months',
@@ -97,6 +96,7 @@ export const spending = {
   rates: {
     title: 'Rates used',
     add: 'Add the rate',
+    edit: 'Edit rates',
     note: 'Every period is valued in {{currency}} at your current rates.',
     leftOut_one: 'One entry of {{amount}} is left out of the total.',
     leftOut_other:

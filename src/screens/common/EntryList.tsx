@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useLayoutEffect, useMemo, useRef } from 'react';
+import {
+  type ReactElement,
+  type Ref,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../components/format/useFormats';
@@ -12,6 +19,10 @@ import { space } from '../../theme';
 import { EntryRow, type EntryRowProps } from './EntryRow';
 import { KeepPlace } from './KeepPlace';
 import { useDeleteEntry } from './useDeleteEntry';
+
+export interface EntryListHandle {
+  scrollTo(offset: number): void;
+}
 
 interface EntryListProps<Item extends { entry: Entry }> {
   /** In the order to show. */
@@ -28,6 +39,7 @@ interface EntryListProps<Item extends { entry: Entry }> {
   header?: ReactElement;
   footer?: ReactElement;
   empty: ReactElement;
+  ref?: Ref<EntryListHandle>;
 }
 
 /** Entries that open on a tap and delete on a swipe. It scrolls itself, header included. */
@@ -41,6 +53,7 @@ export function EntryList<Item extends { entry: Entry }>({
   header,
   footer,
   empty,
+  ref,
 }: EntryListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -50,6 +63,10 @@ export function EntryList<Item extends { entry: Entry }>({
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
+  useImperativeHandle(ref, () => ({
+    scrollTo: offset =>
+      list.current?.scrollToOffset({ offset, animated: true }),
+  }));
   const rows = useMemo(
     () =>
       items.flatMap((item, index): (Item | Day)[] =>

@@ -11,7 +11,6 @@ import { useLedger } from '../../state/LedgerProvider';
 import { useCurrentMonth } from '../../state/useToday';
 import { useParams } from '../common/routes';
 import { WhenLoaded } from '../common/WhenLoaded';
-import { RatesCard } from './components/RatesCard';
 import { TotalCard } from './components/TotalCard';
 import { ValuedEntryList } from './components/ValuedEntryList';
 import { useSpanLabels } from './hooks/useSpanLabels';
@@ -72,15 +71,16 @@ function Entries({ scope, spans, index }: Place): ReactElement {
     ledger.exchangeRates,
   );
   return (
-    <ValuedEntryList breakdown={breakdown} kind={scope.kind}>
-      <TotalCard
-        breakdown={breakdown}
-        scope={scope}
-        badge={
-          <IconBadge icon="calendar-outline" colour={scope.kind} size={52} />
-        }
-      />
-      <RatesCard rates={rates} />
+    <ValuedEntryList breakdown={breakdown} kind={scope.kind} rates={rates}>
+      {() => (
+        <TotalCard
+          breakdown={breakdown}
+          scope={scope}
+          badge={
+            <IconBadge icon="calendar-outline" colour={scope.kind} size={52} />
+          }
+        />
+      )}
     </ValuedEntryList>
   );
 }

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   },
   part: { minWidth: 2 },
   dot: { width: 10, height: 10, borderRadius: radius.round },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   amount: { maxWidth: '60%' },
   share: { minWidth: space.huge },
 });

@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormats } from '../../../components/format/useFormats';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
-import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { FigureTile } from '../../../components/ui/FigureTile';
+import { FitText } from '../../../components/ui/FitText';
 import { Row } from '../../../components/ui/Row';
 import { budgetsOf, type BudgetUse } from '../../../ledger/budgets';
 import {
@@ -17,6 +16,7 @@ import { limitsApply } from '../../../ledger/overview';
 import type { Category } from '../../../ledger/schema';
 import { useLedger } from '../../../state/LedgerProvider';
 import { useToday } from '../../../state/useToday';
+import { colours, radius, space } from '../../../theme';
 import { BudgetBar } from '../../common/BudgetBar';
 import { GapTags } from '../../common/GapTags';
 import { LimitSheet } from '../../common/LimitSheet';
@@ -35,7 +35,6 @@ export function BudgetCard({
   budget,
 }: BudgetCardProps): ReactElement {
   const { t } = useTranslation();
-  const formats = useFormats();
   const ledger = useLedger();
   const today = useToday();
   const [editing, setEditing] = useState(false);
@@ -54,20 +53,16 @@ export function BudgetCard({
       <Card
         title={title}
         subtitle={budget ? undefined : t('spending.budget.none')}
+        action={{
+          label: t(isSet ? 'spending.budget.edit' : 'spending.budget.set'),
+          onPress: () => setEditing(true),
+          testID: 'limit-set',
+        }}
       >
         {budget && <BudgetBar use={budget} testID="drill-limit" />}
         {budget && <GapTags gaps={budget.gaps} />}
-        <Button
-          compact
-          variant={isSet ? 'secondary' : 'outline'}
-          label={t(isSet ? 'spending.budget.edit' : 'spending.budget.set', {
-            month: formats.month(month),
-          })}
-          onPress={() => setEditing(true)}
-          testID="limit-set"
-        />
+        {pace && <PaceFigures pace={pace} />}
       </Card>
-      {pace && <PaceTiles pace={pace} />}
       {editing && (
         <LimitSheet
           category={category}
@@ -79,7 +74,7 @@ export function BudgetCard({
   );
 }
 
-function PaceTiles({
+function PaceFigures({
   pace: { perDayMinor, daysLeft, aheadMinor },
 }: {
   pace: Pace;
@@ -87,33 +82,40 @@ function PaceTiles({
   const { t } = useTranslation();
   const money = useBaseMoney();
   const isAhead = aheadMinor > 0;
-  const note = (text: string): ReactElement => (
-    <AppText variant="detail" colour="muted">
-      {text}
-    </AppText>
-  );
   return (
-    <Row>
-      <FigureTile
-        label={t('spending.budget.perDay')}
-        value={money(perDayMinor)}
-        icon="calendar-outline"
-        colour="budget"
-        badge={note(t('spending.budget.daysLeft', { count: daysLeft }))}
-        testID="left-per-day"
-      />
-      <FigureTile
-        label={t('spending.budget.pace')}
-        value={t(isAhead ? 'spending.budget.ahead' : 'spending.budget.onTrack')}
-        icon="speedometer-outline"
-        colour={isAhead ? 'warning' : 'accent'}
-        badge={note(
-          t(isAhead ? 'spending.budget.aheadBy' : 'spending.budget.behindBy', {
+    <Row gap="sm" align="stretch" wrap>
+      <View accessible style={styles.figure}>
+        <FitText variant="subtitle" testID="left-per-day">
+          {money(perDayMinor)}
+        </FitText>
+        <AppText variant="detail" colour="muted">
+          {t('spending.budget.perDay', { count: daysLeft })}
+        </AppText>
+      </View>
+      <View accessible style={styles.figure}>
+        <FitText
+          variant="subtitle"
+          colour={isAhead ? 'warning' : 'accent'}
+          testID="pace"
+        >
+          {t(isAhead ? 'spending.budget.ahead' : 'spending.budget.onTrack')}
+        </FitText>
+        <AppText variant="detail" colour="muted" testID="pace-detail">
+          {t(isAhead ? 'spending.budget.aheadBy' : 'spending.budget.behindBy', {
             amount: money(Math.abs(aheadMinor)),
-          }),
-        )}
-        testID="pace"
-      />
+          })}
+        </AppText>
+      </View>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: {
+    flexGrow: 1,
+    flexBasis: 140,
+    padding: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colours.raised,
+  },
+});

@@ -14,7 +14,6 @@ import { AccountSplitCard } from './AccountSplitCard';
 import { BudgetCard } from './BudgetCard';
 import { ChangeSummary } from './ChangeSummary';
 import { HistoryCard } from './HistoryCard';
-import { RatesCard } from './RatesCard';
 import { TotalCard } from './TotalCard';
 import { ValuedEntryList } from './ValuedEntryList';
 
@@ -42,40 +41,52 @@ export function CategoryFigures(props: CategoryFiguresProps): ReactElement {
   const row = rows.find(isThis);
   const change = differences.categories.find(isThis);
   return (
-    <ValuedEntryList breakdown={breakdown} kind={scope.kind}>
-      <TotalCard
-        breakdown={breakdown}
-        scope={scope}
-        badge={
-          <IconBadge icon={category.icon} colour={category.colour} size={52} />
-        }
-        detail={
-          row &&
-          t('spending.shareOfTotal', {
-            share: percent(row.share),
-            total: money(totalMinor),
-          })
-        }
-      >
-        {change && <Divider />}
-        {change && (
-          <ChangeSummary
-            change={change}
+    <ValuedEntryList
+      breakdown={breakdown}
+      kind={scope.kind}
+      rates={ratesBehind(ledger, scope, scope.categoryIds)}
+    >
+      {showEntries => (
+        <>
+          <TotalCard
+            breakdown={breakdown}
             scope={scope}
-            comparison={differences}
-          />
-        )}
-      </TotalCard>
-      <HistoryCard {...props} />
-      {scope.kind === 'expense' && (
-        <BudgetCard
-          category={category}
-          scope={scope}
-          budget={row?.budget ?? null}
-        />
+            onShowEntries={showEntries}
+            badge={
+              <IconBadge
+                icon={category.icon}
+                colour={category.colour}
+                size={52}
+              />
+            }
+            detail={
+              row &&
+              t('spending.shareOfTotal', {
+                share: percent(row.share),
+                total: money(totalMinor),
+              })
+            }
+          >
+            {change && <Divider />}
+            {change && (
+              <ChangeSummary
+                change={change}
+                scope={scope}
+                comparison={differences}
+              />
+            )}
+          </TotalCard>
+          <HistoryCard {...props} />
+          {scope.kind === 'expense' && (
+            <BudgetCard
+              category={category}
+              scope={scope}
+              budget={row?.budget ?? null}
+            />
+          )}
+          <AccountSplitCard breakdown={breakdown} />
+        </>
       )}
-      <AccountSplitCard breakdown={breakdown} />
-      <RatesCard rates={ratesBehind(ledger, scope, scope.categoryIds)} />
     </ValuedEntryList>
   );
 }

@@ -72,7 +72,7 @@ export function CategoryRow({
           style={styles.body}
         >
           <Stack gap="none">
-            <Row gap="sm" align="flex-start">
+            <View style={styles.line}>
               <AppText variant="strong" numberOfLines={2} style={styles.grow}>
                 {name}
               </AppText>
@@ -84,8 +84,8 @@ export function CategoryRow({
               >
                 {amount}
               </AppText>
-            </Row>
-            <Row gap="sm" align="flex-start">
+            </View>
+            <View style={styles.line}>
               <AppText
                 variant="detail"
                 colour="muted"
@@ -105,7 +105,7 @@ export function CategoryRow({
                   {changeText}
                 </AppText>
               )}
-            </Row>
+            </View>
           </Stack>
           {budget && <BudgetBar use={budget} testID={`category-limit-${id}`} />}
         </Touchable>
@@ -132,8 +132,10 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     paddingRight: space.sm,
   },
-  grow: { flex: 1 },
-  amount: { maxWidth: '68%' },
+  // An amount that leaves the name too little room takes a line of its own.
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  grow: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
+  amount: { marginLeft: 'auto', maxWidth: '100%' },
   gaps: {
     paddingLeft: space.sm + TOUCH_TARGET + space.md,
     paddingBottom: space.md,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
-import { Divider } from '../../../components/ui/Divider';
 import { IconBadge } from '../../../components/ui/IconBadge';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -10,7 +10,7 @@ import type { OverviewScope } from '../../../ledger/comparison';
 import { findById } from '../../../ledger/ledger';
 import type { Overview } from '../../../ledger/overview';
 import { useLedgerPart } from '../../../state/LedgerProvider';
-import { space } from '../../../theme';
+import { colours, space } from '../../../theme';
 import { useAppNavigation } from '../../common/routes';
 import type { Slice } from '../hooks/useSlices';
 import { toViewScope } from '../scope';
@@ -35,9 +35,6 @@ export function DonutCard({
 }: DonutCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const category = useLedgerPart(ledger =>
-    findById(ledger.categories, selected?.id),
-  );
   const { differences, rows } = overview;
   return (
     <Card>
@@ -78,34 +75,53 @@ export function DonutCard({
           />
         </View>
       )}
-      {(selected || differences.total) && <Divider />}
-      {selected ? (
-        <View style={styles.opener}>
-          <ListRow
-            title={selected.label}
-            subtitle={t('common.entries', { count: selected.count })}
-            leading={
-              <IconBadge
-                icon={category?.icon ?? 'ellipsis-horizontal'}
-                colour={category?.colour ?? 'muted'}
-              />
-            }
-            chevron
-            label={t('spending.open', { name: selected.label })}
-            onPress={() => onOpen(selected)}
-            testID="selection-open"
-          />
+      {rows.length > 0 && (
+        <View style={styles.foot}>
+          {selected ? (
+            <SliceLink slice={selected} onPress={() => onOpen(selected)} />
+          ) : differences.total ? (
+            <ChangeSummary
+              change={differences.total}
+              scope={scope}
+              comparison={differences}
+            />
+          ) : (
+            <AppText variant="detail" colour="muted" align="center">
+              {t('spending.selectHint')}
+            </AppText>
+          )}
         </View>
-      ) : (
-        differences.total && (
-          <ChangeSummary
-            change={differences.total}
-            scope={scope}
-            comparison={differences}
-          />
-        )
       )}
     </Card>
+  );
+}
+
+function SliceLink({
+  slice,
+  onPress,
+}: {
+  slice: Slice;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const category = useLedgerPart(ledger =>
+    findById(ledger.categories, slice.id),
+  );
+  return (
+    <ListRow
+      title={slice.label}
+      subtitle={t('common.entries', { count: slice.count })}
+      leading={
+        <IconBadge
+          icon={category?.icon ?? 'ellipsis-horizontal'}
+          colour={category?.colour ?? 'muted'}
+        />
+      }
+      chevron
+      label={t('spending.open', { name: slice.label })}
+      onPress={onPress}
+      testID="selection-open"
+    />
   );
 }
 
@@ -113,6 +129,12 @@ const styles = StyleSheet.create({
   corner: { position: 'absolute', top: space.xs },
   left: { left: space.xs },
   right: { right: space.xs },
-  // As tall as the summary that it replaces, so that the list stays under the thumb.
-  opener: { marginVertical: -(space.sm + 2) },
+  // One height whatever it shows, so that a selection does not move the list under the thumb.
+  foot: {
+    minHeight: 76,
+    justifyContent: 'center',
+    marginBottom: -space.md,
+    borderTopWidth: 1,
+    borderTopColor: colours.raised,
+  },
 });

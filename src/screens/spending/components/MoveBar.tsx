@@ -17,7 +17,7 @@ import { getById } from '../../../ledger/ledger';
 import type { Category, CategoryKind } from '../../../ledger/schema';
 import { useLedgerPart } from '../../../state/LedgerProvider';
 import { currentInstant } from '../../../state/stamps';
-import { space } from '../../../theme';
+import { colours, space } from '../../../theme';
 import { CategorySheet } from '../../common/CategorySheet';
 import { useCategoryOptions } from '../../common/options';
 import { useQuickSave } from '../../common/useQuickSave';
@@ -130,6 +130,14 @@ export function MoveBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { marginTop: -space.sm, paddingBottom: space.md },
+  bar: {
+    marginTop: -space.md,
+    marginHorizontal: -space.lg,
+    paddingTop: space.xs,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+  },
   count: { flex: 1, paddingLeft: space.xs },
 });

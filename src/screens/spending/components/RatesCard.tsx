@@ -27,7 +27,7 @@ export function RatesCard({
       title={t('spending.rates.title')}
       subtitle={t('spending.rates.note', { currency: baseCurrency })}
       action={{
-        label: t('common.edit'),
+        label: t('spending.rates.edit'),
         onPress: () => navigation.navigate('Rates'),
         testID: 'rates-edit',
       }}

@@ -5,6 +5,7 @@ import { Card } from '../../../components/ui/Card';
 import { FitText } from '../../../components/ui/FitText';
 import { Row } from '../../../components/ui/Row';
 import { Stack } from '../../../components/ui/Stack';
+import { TextLink } from '../../../components/ui/TextLink';
 import type { OverviewScope } from '../../../ledger/comparison';
 import type { Breakdown } from '../../../ledger/drillDown';
 import { useLedgerPart } from '../../../state/LedgerProvider';
@@ -15,8 +16,10 @@ interface TotalCardProps {
   breakdown: Breakdown;
   scope: OverviewScope;
   badge: ReactNode;
-  /** Shown beside the number of entries. */
+  /** Takes the place of the number of entries. */
   detail?: string;
+  /** For a page whose entries are further down. */
+  onShowEntries?: () => void;
   children?: ReactNode;
 }
 
@@ -26,6 +29,7 @@ export function TotalCard({
   scope: { kind, accountIds = [] },
   badge,
   detail,
+  onShowEntries,
   children,
 }: TotalCardProps): ReactElement {
   const { t } = useTranslation();
@@ -38,20 +42,34 @@ export function TotalCard({
   return (
     <>
       <Card>
-        <Row align="flex-start">
-          <Stack gap="none" grow>
-            <AppText variant="label" colour="muted" testID="drill-scope">
-              {[t(`spending.total.${kind}`), names].filter(Boolean).join(' · ')}
-            </AppText>
-            <FitText variant="hero" testID="drill-total">
-              {money(breakdown.totalMinor)}
-            </FitText>
+        <Stack gap="xs">
+          <Row>
+            <Stack gap="none" grow>
+              <AppText variant="label" colour="muted" testID="drill-scope">
+                {[t(`spending.total.${kind}`), names]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </AppText>
+              <FitText variant="hero" testID="drill-total">
+                {money(breakdown.totalMinor)}
+              </FitText>
+            </Stack>
+            {badge}
+          </Row>
+          <Row gap="sm" justify="space-between" wrap>
             <AppText variant="detail" colour="muted">
-              {[count, detail].filter(Boolean).join(' · ')}
+              {detail ?? count}
             </AppText>
-          </Stack>
-          {badge}
-        </Row>
+            {onShowEntries && breakdown.count > 0 && (
+              <TextLink
+                label={count}
+                icon="arrow-down"
+                onPress={onShowEntries}
+                testID="show-entries"
+              />
+            )}
+          </Row>
+        </Stack>
         {children}
       </Card>
       <LeftOutNotices breakdown={breakdown} />

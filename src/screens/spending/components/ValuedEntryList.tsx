@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormats } from '../../../components/format/useFormats';
@@ -16,26 +22,29 @@ import {
   totalsByDay,
   type ValuedEntry,
 } from '../../../ledger/drillDown';
-import type { CategoryKind } from '../../../ledger/schema';
+import type { CategoryKind, ExchangeRate } from '../../../ledger/schema';
 import { useLedger } from '../../../state/LedgerProvider';
 import { space } from '../../../theme';
-import { EntryList } from '../../common/EntryList';
+import { EntryList, type EntryListHandle } from '../../common/EntryList';
 import type { EntryRowProps } from '../../common/EntryRow';
 import { useBaseMoney } from '../hooks/useBaseMoney';
 import { MoveBar } from './MoveBar';
+import { RatesCard } from './RatesCard';
 import { SortChip } from './SortChip';
 
 interface ValuedEntryListProps {
   breakdown: Breakdown;
   kind: CategoryKind;
-  /** The cards above the entries. They scroll with them. */
-  children: ReactNode;
+  rates: readonly ExchangeRate[];
+  /** The cards above the entries. They scroll with them, and get the way to scroll past. */
+  children: (showEntries: () => void) => ReactNode;
 }
 
 /** The entries behind a figure, valued so that they add up to it. Several can be chosen and moved. */
 export function ValuedEntryList({
   breakdown,
   kind,
+  rates,
   children,
 }: ValuedEntryListProps): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +53,8 @@ export function ValuedEntryList({
   const ledger = useLedger();
   const [order, setOrder] = useState<EntryOrder>('date');
   const [picked, setPicked] = useState<ReadonlySet<string> | null>(null);
+  const list = useRef<EntryListHandle>(null);
+  const [cardsHeight, setCardsHeight] = useState(0);
   const items = useMemo(
     () => entriesBehind(ledger, breakdown, order),
     [ledger, breakdown, order],
@@ -92,13 +103,20 @@ export function ValuedEntryList({
   return (
     <>
       <EntryList
+        ref={list}
         items={items}
         byDay={order === 'date'}
         rowProps={rowProps}
         dayDetail={day => money(dayTotals.get(day) ?? 0)}
         header={
           <Stack>
-            {children}
+            <Stack
+              onLayout={({ nativeEvent }) =>
+                setCardsHeight(nativeEvent.layout.height)
+              }
+            >
+              {children(() => list.current?.scrollTo(cardsHeight))}
+            </Stack>
             {items.length > 0 && (
               <Row gap="sm" wrap style={styles.heading}>
                 <AppText variant="subtitle" role="heading" style={styles.title}>
@@ -120,6 +138,7 @@ export function ValuedEntryList({
             )}
           </Stack>
         }
+        footer={<RatesCard rates={rates} />}
         empty={
           <EmptyState
             icon="receipt-outline"
