@@ -3,8 +3,8 @@ import { findById, type Ledger } from './ledger';
 import type { Category } from './schema';
 import { foldText } from './text';
 
-/** Fixed, so that the category is found again after it was renamed. */
-const FEES_CATEGORY_ID = 'transfer-fees';
+/** That of the default category, so it is found again after a rename and follows the language. */
+const FEES_CATEGORY_ID = 'default-fees';
 
 /** A fee as a form holds it. Without a category it goes to "Fees". */
 export interface FeeChoice {

@@ -12,7 +12,7 @@ export interface Money {
   currency: string;
 }
 
-type Quote = Omit<ExchangeRate, 'updatedAt'>;
+export type Quote = Omit<ExchangeRate, 'updatedAt'>;
 
 export interface RateCheck {
   /** What the two amounts imply. */

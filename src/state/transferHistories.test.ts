@@ -120,7 +120,7 @@ function expectAgreement(ledger: Ledger, model: Model) {
     totals.categories.find(row => row.categoryId === id)?.amountMinor ?? 0;
   expect(totals).toMatchObject({ income: 0, expense: over(model, inCents) });
   expect(spentOn('food')).toBe(over(food, inCents));
-  expect(spentOn('food') + spentOn('transfer-fees')).toBe(totals.expense);
+  expect(spentOn('food') + spentOn('default-fees')).toBe(totals.expense);
   expect(
     budgetStatuses(ledger, { kind: 'month', month: '2027-01' })[0]?.spentMinor,
   ).toBe(

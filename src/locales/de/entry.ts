@@ -57,6 +57,5 @@ export const entry = {
     label: 'Gebühr',
     hint: 'Eine Ausgabe, zusätzlich zum gesendeten Betrag.',
     category: 'Kategorie der Gebühr',
-    categoryName: 'Gebühren',
   },
 };

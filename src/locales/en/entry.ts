@@ -57,6 +57,5 @@ export const entry = {
     label: 'Fee',
     hint: 'An expense, on top of the amount sent.',
     category: 'Fee category',
-    categoryName: 'Fees',
   },
 };

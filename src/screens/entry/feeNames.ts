@@ -4,7 +4,7 @@ import { LANGUAGES } from '../../locales';
 
 export function feeNames(t: TFunction): FeeNames {
   return {
-    own: t('entry.fee.categoryName'),
-    known: LANGUAGES.map(({ texts }) => texts.entry.fee.categoryName),
+    own: t('categories.defaults.fees'),
+    known: LANGUAGES.map(({ texts }) => texts.categories.defaults.fees),
   };
 }
