@@ -1,27 +1,43 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { type Colour, space } from '../../theme';
-import { AppText } from './AppText';
-import { IconBadge } from './IconBadge';
+import { StyleSheet, View } from 'react-native';
+import { type Colour, colourValue, radius, space } from '../../theme';
+import { FitText } from './FitText';
+import { Icon } from './Icon';
 import type { IconAction } from './IconButton';
 import { Touchable } from './Touchable';
 
-/** A round button over its label. Several share a `Row` equally. */
+interface RoundActionProps extends IconAction {
+  colour: Colour;
+  /** The words under the circle, where they are shorter than the label. */
+  caption?: string;
+}
+
+/** A round button over its name. Several share a `Row` equally. */
 export function RoundAction({
   icon,
   colour,
+  caption,
   ...action
-}: IconAction & { colour: Colour }): ReactElement {
+}: RoundActionProps): ReactElement {
   return (
     <Touchable {...action} style={styles.action}>
-      <IconBadge icon={icon} colour={colour} size={52} />
-      <AppText variant="caption" align="center">
-        {action.label}
-      </AppText>
+      <View style={[styles.circle, { backgroundColor: colourValue(colour) }]}>
+        <Icon name={icon} size={26} colour="onAccent" />
+      </View>
+      <FitText variant="caption" align="center">
+        {caption ?? action.label}
+      </FitText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1, alignItems: 'center', gap: space.xs },
+  action: { flex: 1, alignItems: 'center', gap: space.xs + 2 },
+  circle: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
 });

@@ -1,8 +1,8 @@
 export const accounts = {
   title: 'Accounts',
   add: 'Add account',
-  assets: 'You have',
-  debts: 'You owe',
+  assets: 'Assets',
+  debts: 'Debts',
   empty: {
     title: 'Add your first account',
     message:
@@ -27,9 +27,9 @@ export const accounts = {
   unarchiveHint: 'Offers it for new entries again.',
   archivedNotice: 'This account is archived and takes no new entries.',
   deleteHint: 'Nothing refers to this account.',
-  deleteBlocked: 'It can’t be deleted',
+  deleteBlocked: 'This account can’t be deleted',
   deleteReason:
-    'Entries or recurring items refer to this account. Archiving keeps them.',
+    'Entries or recurring items refer to it. Archiving keeps them.',
   wasArchived: 'Account archived',
   wasUnarchived: 'Account unarchived',
   wasDeleted: 'Account deleted',

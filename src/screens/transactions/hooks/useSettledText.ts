@@ -6,7 +6,7 @@ const PAUSE_MS = 150;
 export function useSettledText(text: string): string {
   const [settled, setSettled] = useState(text);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), PAUSE_MS);
+    const timer = setTimeout(() => setSettled(text), text ? PAUSE_MS : 0);
     return () => clearTimeout(timer);
   }, [text]);
   return text === '' ? '' : settled;

@@ -5,7 +5,6 @@ import { Card } from '../../../components/ui/Card';
 import { Divider } from '../../../components/ui/Divider';
 import { Figure } from '../../../components/ui/Figure';
 import { Row } from '../../../components/ui/Row';
-import { describeQuote } from '../../../formats/quote';
 import { currencyOf } from '../../../ledger/ledger';
 import { scaleAmount } from '../../../ledger/money';
 import type { RouteTotal } from '../../../ledger/routeTotals';
@@ -40,7 +39,7 @@ export function RouteCard({ route }: { route: RouteTotal }): ReactElement {
             label={t('transfers.received')}
             value={formats.money(receivedMinor, to)}
             detail={t('transfers.averageRate', {
-              rate: describeQuote(rate.implied, formats.locale),
+              rate: formats.rate(rate.implied),
             })}
             testID="route-received"
           />
