@@ -1,17 +1,27 @@
 import { expense, income, ledgerWith, transfer } from '../src/testing/records';
 import { expect, test } from './support';
-import { setStorageFull, shown, startEmpty, startWithLedger } from './support/flows';
+import {
+  setStorageFull,
+  shown,
+  startEmpty,
+  startWithLedger,
+} from './support/flows';
 import { listed, scrollListTo, swipeLeft } from './support/lists';
 
-const ledger = ledgerWith(
-  [
-    expense('2026-11-20', 320, { note: 'Old café' }),
-    income('2027-01-04', 250_000, { note: 'Salary' }),
-    expense('2027-01-04', 90_000, { note: 'Flat', categoryId: 'rent' }),
-    transfer('2027-01-05', 10_000, { toAccountId: 'dollars', toAmountMinor: 10_875 }),
-    expense('2027-01-06', 450, { id: 'cafe', note: 'CAFÉ Rouge', accountId: 'savings' }),
-  ],
-);
+const ledger = ledgerWith([
+  expense('2026-11-20', 320, { note: 'Old café' }),
+  income('2027-01-04', 250_000, { note: 'Salary' }),
+  expense('2027-01-04', 90_000, { note: 'Flat', categoryId: 'rent' }),
+  transfer('2027-01-05', 10_000, {
+    toAccountId: 'dollars',
+    toAmountMinor: 10_875,
+  }),
+  expense('2027-01-06', 450, {
+    id: 'cafe',
+    note: 'CAFÉ Rouge',
+    accountId: 'savings',
+  }),
+]);
 
 function expectTitles(page, titles) {
   return expect
@@ -25,7 +35,9 @@ async function filterBy(page, chip, id) {
   await shown(page, 'options-done').click();
 }
 
-test('lists a month by day, and searches it or all time without losing the field', async ({ page }) => {
+test('lists a month by day, and searches it or all time without losing the field', async ({
+  page,
+}) => {
   await startWithLedger(page, ledger, '/transactions');
   await expectTitles(page, ['CAFÉ Rouge', 'bank → dollars', 'Flat', 'Salary']);
   expect((await listed(page))[1]).toContain('€100.00, → $108.75');
@@ -51,7 +63,9 @@ test('lists a month by day, and searches it or all time without losing the field
   await expectTitles(page, ['bank → dollars']);
 });
 
-test('filters by account, category and type, and hands them to the export', async ({ page }) => {
+test('filters by account, category and type, and hands them to the export', async ({
+  page,
+}) => {
   await startWithLedger(page, ledger, '/transactions');
   await filterBy(page, 'accounts', 'dollars');
   await expectTitles(page, ['bank → dollars']);
@@ -65,13 +79,17 @@ test('filters by account, category and type, and hands them to the export', asyn
 
   await shown(page, 'transactions-export').click();
   await expect(page).toHaveURL(/export/);
-  expect(JSON.parse(new URL(page.url()).searchParams.get('scope'))).toMatchObject({
+  expect(
+    JSON.parse(new URL(page.url()).searchParams.get('scope')),
+  ).toMatchObject({
     period: { kind: 'month', month: '2027-01' },
     types: ['income'],
   });
 });
 
-test('each dashboard tile opens its own entries, whatever the tab showed before', async ({ page }) => {
+test('each dashboard tile opens its own entries, whatever the tab showed before', async ({
+  page,
+}) => {
   await startWithLedger(page, ledger);
   for (const [tile, titles] of [
     ['total-income', ['Salary']],
@@ -87,7 +105,9 @@ test('each dashboard tile opens its own entries, whatever the tab showed before'
   }
 });
 
-test('a swipe deletes with undo, a failed delete keeps the row, and the form deletes too', async ({ page }) => {
+test('a swipe deletes with undo, a failed delete keeps the row, and the form deletes too', async ({
+  page,
+}) => {
   const rest = ['bank → dollars', 'Flat', 'Salary'];
   await startWithLedger(page, ledger, '/transactions');
   const row = shown(page, 'entry-cafe');
@@ -108,8 +128,12 @@ test('a swipe deletes with undo, a failed delete keeps the row, and the form del
   await expectTitles(page, rest);
 });
 
-test('reused rows delete their own entry, also after a visit to another screen', async ({ page }) => {
-  const entries = Array.from({ length: 50 }, (_, index) => expense('2027-01-05', 100, { id: `e${100 + index}`, note: `No. ${index}` }));
+test('reused rows delete their own entry, also after a visit to another screen', async ({
+  page,
+}) => {
+  const entries = Array.from({ length: 50 }, (_, index) =>
+    expense('2027-01-05', 100, { id: `e${100 + index}`, note: `No. ${index}` }),
+  );
   await startWithLedger(page, ledgerWith(entries), '/transactions');
   await shown(page, 'entry-e149').waitFor();
   await scrollListTo(page, 2000);
@@ -126,10 +150,14 @@ test('reused rows delete their own entry, also after a visit to another screen',
   await expect(shown(page, 'entry-e119')).toBeEnabled();
   await shown(page, 'search').fill('No.');
   await expect(shown(page, 'entry-e149')).toBeInViewport();
-  expect(await listed(page, '[role="heading"]')).toEqual(['Yesterday\n-€48.00']);
+  expect(await listed(page, '[role="heading"]')).toEqual([
+    'Yesterday\n-€48.00',
+  ]);
 });
 
-test('with no account, the empty list leads to the accounts', async ({ page }) => {
+test('with no account, the empty list leads to the accounts', async ({
+  page,
+}) => {
   await startEmpty(page);
   await shown(page, 'tab-Transactions').click();
   await shown(page, 'empty-action').click();

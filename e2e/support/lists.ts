@@ -7,8 +7,13 @@ export function listed(page: Page, selector = '[data-testid^="entry-"]') {
     .locator(selector)
     .evaluateAll(rows =>
       rows
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map(row => row.getAttribute('aria-label') ?? row.parentElement.innerText),
+        .sort(
+          (a, b) =>
+            a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+        )
+        .map(
+          row => row.getAttribute('aria-label') ?? row.parentElement.innerText,
+        ),
     );
 }
 

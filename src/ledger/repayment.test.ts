@@ -17,13 +17,31 @@ function repayment(owed, entries) {
 
 test.each([
   ['nothing paid yet', 1000, [], 0, 1000, 0],
-  ['instalments over months', 1000, [pay(100), pay(150, '2027-02-10')], 250, 1000, 25],
-  ['interest adds to the total', 1000, [interest(200), pay(300)], 300, 1200, 25],
+  [
+    'instalments over months',
+    1000,
+    [pay(100), pay(150, '2027-02-10')],
+    250,
+    1000,
+    25,
+  ],
+  [
+    'interest adds to the total',
+    1000,
+    [interest(200), pay(300)],
+    300,
+    1200,
+    25,
+  ],
   ['a loan paid out by transfer', 0, [borrow(800), pay(200)], 200, 800, 25],
   ['a cent short is not settled', 100_000, [pay(99_999)], 99_999, 100_000, 99],
   ['paid too much', 1000, [pay(1200)], 1000, 1000, 100],
 ])('%s', (_name, owed, entries, repaidMinor, totalMinor, percent) => {
-  expect(repayment(owed, entries)).toMatchObject({ repaidMinor, totalMinor, percent });
+  expect(repayment(owed, entries)).toMatchObject({
+    repaidMinor,
+    totalMinor,
+    percent,
+  });
 });
 
 test('there is no repayment where nothing was ever owed', () => {

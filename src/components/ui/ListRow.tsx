@@ -23,6 +23,8 @@ interface ListRowProps extends Pick<
   value?: string;
   valueColour?: Colour;
   valueDetail?: string;
+  /** Tells a screen reader what the detail is. */
+  valueDetailLabel?: string;
   valueTestID?: string;
   /** Not for buttons: they cannot sit inside a row that is tappable. */
   trailing?: ReactNode;
@@ -44,6 +46,7 @@ export function ListRow({
   value,
   valueColour,
   valueDetail,
+  valueDetailLabel = valueDetail,
   valueTestID,
   trailing,
   chevron,
@@ -99,7 +102,7 @@ export function ListRow({
       </View>
     );
   }
-  const texts = [title, subtitle, value, valueDetail].filter(Boolean);
+  const texts = [title, subtitle, value, valueDetailLabel].filter(Boolean);
   return (
     <Touchable {...pressable} label={label ?? texts.join(', ')} style={style}>
       {content}

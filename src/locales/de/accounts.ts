@@ -13,6 +13,7 @@ export const accounts = {
     action: 'Konten anzeigen',
   },
   balance: 'Kontostand',
+  balanceAfter: 'Kontostand {{amount}}',
   pay: 'Abzahlen',
   repaid: '{{repaid}} von {{total}} getilgt',
   addEntry: 'Buchen',

@@ -13,6 +13,7 @@ export const accounts = {
     action: 'Show accounts',
   },
   balance: 'Balance',
+  balanceAfter: 'balance {{amount}}',
   pay: 'Pay',
   repaid: '{{repaid}} of {{total}} repaid',
   addEntry: 'Add entry',
@@ -28,8 +29,7 @@ export const accounts = {
   archivedNotice: 'This account is archived and takes no new entries.',
   deleteHint: 'Nothing refers to this account.',
   deleteBlocked: 'This account can’t be deleted',
-  deleteReason:
-    'Entries or recurring items refer to it. Archiving keeps them.',
+  deleteReason: 'Entries or recurring items refer to it. Archiving keeps them.',
   wasArchived: 'Account archived',
   wasUnarchived: 'Account unarchived',
   wasDeleted: 'Account deleted',

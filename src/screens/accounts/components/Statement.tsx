@@ -38,10 +38,14 @@ export function Statement({ account, onMore }: StatementProps): ReactElement {
     <EntryList
       items={lines}
       onNearEnd={showMore}
-      rowProps={({ balanceMinor }) => ({
-        sideOf: id,
-        valueDetail: formats.money(balanceMinor, currency),
-      })}
+      rowProps={({ balanceMinor }) => {
+        const amount = formats.money(balanceMinor, currency);
+        return {
+          sideOf: id,
+          valueDetail: amount,
+          valueDetailLabel: t('accounts.balanceAfter', { amount }),
+        };
+      }}
       header={
         <Stack gap="lg">
           <BalanceCard account={account} />
