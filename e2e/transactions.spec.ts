@@ -96,7 +96,7 @@ test('each dashboard tile opens its own entries, whatever the tab showed before'
     ['total-income', ['Salary']],
     ['total-expense', ['CAFÉ Rouge', 'Flat']],
   ]) {
-    await shown(page, 'tab-Dashboard').click();
+    await shown(page, 'tab-dashboard').click();
     await shown(page, tile).click();
     await expectTitles(page, titles);
     await shown(page, 'search').fill('nothing');
@@ -139,8 +139,8 @@ test('reused rows delete their own entry, also after a visit to another screen',
   await scrollListTo(page, 2000);
   await shown(page, 'entry-e121').click();
   await shown(page, 'back').click();
-  await shown(page, 'tab-Dashboard').click();
-  await shown(page, 'tab-Transactions').click();
+  await shown(page, 'tab-dashboard').click();
+  await shown(page, 'tab-transactions').click();
   await expect(shown(page, 'entry-e121')).toBeInViewport();
 
   for (const id of ['e121', 'e120']) {
@@ -159,7 +159,7 @@ test('with no account, the empty list leads to the accounts', async ({
   page,
 }) => {
   await startEmpty(page);
-  await shown(page, 'tab-Transactions').click();
+  await shown(page, 'tab-transactions').click();
   await shown(page, 'empty-action').click();
   await expect(shown(page, 'add-account')).toBeVisible();
 });

@@ -41,3 +41,11 @@ body {
   height: 100%;
   overflow: hidden;
 }
+
+/* The navigators take a covered screen out of the layout. A list in it would
+   then measure every row as zero high, render them all and lose its place, so
+   such a screen keeps its size and is only made invisible, as on a phone. */
+[aria-hidden='true']:has([data-testid='entry-list']) {
+  display: flex !important;
+  visibility: hidden;
+}

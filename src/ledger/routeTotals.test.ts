@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { anyLedger, anyRange } from '../testing/arbitraries';
+import { ACCOUNT_IDS, anyLedger, anyRange } from '../testing/arbitraries';
 import { expense, ledgerWith, rate, transfer } from '../testing/records';
-import { accountFlows } from './accountFlows';
+import { flowOf } from './accountFlows';
 import { ALL_TIME } from './calendar';
 import { isTransfer } from './entries';
 import { feeExpense } from './fees';
@@ -108,10 +108,8 @@ test('routes explain all that transfers take into and out of each account', () =
     fc.property(anyLedger, anyRange, (ledger, range) => {
       const { routes } = routeTotals(ledger, range);
       const transfersOnly = ledgerWith(findEntries(ledger).filter(isTransfer));
-      for (const { accountId, inMinor, outMinor } of accountFlows(
-        transfersOnly,
-        range,
-      )) {
+      for (const accountId of ACCOUNT_IDS) {
+        const { inMinor, outMinor } = flowOf(transfersOnly, accountId, range);
         const total = (end, amount) =>
           sum(
             routes

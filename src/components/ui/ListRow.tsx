@@ -60,33 +60,35 @@ export function ListRow({
       {leading}
       <View style={styles.body}>
         <View style={styles.line}>
-          <View style={styles.texts}>
-            <AppText variant="strong" colour={titleColour} numberOfLines={2}>
-              {title}
-            </AppText>
-            {subtitle ? (
-              <AppText variant="detail" colour="muted" numberOfLines={3}>
-                {subtitle}
+          <View style={styles.content}>
+            <View style={styles.texts}>
+              <AppText variant="strong" colour={titleColour} numberOfLines={2}>
+                {title}
               </AppText>
-            ) : null}
-          </View>
-          {value !== undefined && (
-            <View style={styles.values}>
-              <AppText
-                variant="strong"
-                colour={valueColour}
-                align="right"
-                testID={valueTestID}
-              >
-                {value}
-              </AppText>
-              {valueDetail ? (
-                <AppText variant="detail" colour="muted" align="right">
-                  {valueDetail}
+              {subtitle ? (
+                <AppText variant="detail" colour="muted" numberOfLines={3}>
+                  {subtitle}
                 </AppText>
               ) : null}
             </View>
-          )}
+            {value !== undefined && (
+              <View style={styles.values}>
+                <AppText
+                  variant="strong"
+                  colour={valueColour}
+                  align="right"
+                  testID={valueTestID}
+                >
+                  {value}
+                </AppText>
+                {valueDetail ? (
+                  <AppText variant="detail" colour="muted" align="right">
+                    {valueDetail}
+                  </AppText>
+                ) : null}
+              </View>
+            )}
+          </View>
           {trailing}
           {chevron && <Icon name="chevron-forward" size={18} colour="muted" />}
         </View>
@@ -126,6 +128,15 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  texts: { flex: 1 },
-  values: { maxWidth: '68%' },
+  // A value too wide to leave the texts their room moves under them.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  texts: { flexGrow: 1, flexBasis: 96 },
+  values: { maxWidth: '100%' },
 });

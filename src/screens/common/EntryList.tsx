@@ -17,7 +17,6 @@ import type { Entry } from '../../ledger/entries';
 import { useToday } from '../../state/useToday';
 import { space } from '../../theme';
 import { EntryRow, type EntryRowProps } from './EntryRow';
-import { KeepPlace } from './KeepPlace';
 import { useDeleteEntry } from './useDeleteEntry';
 
 export interface EntryListHandle {
@@ -110,29 +109,27 @@ export function EntryList<Item extends { entry: Entry }>({
   }
 
   return (
-    <KeepPlace>
-      <FlashList
-        ref={list}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={item =>
-          typeof item === 'string' ? `day ${item}` : item.entry.id
-        }
-        getItemType={item => typeof item}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={header && styles.row}
-        ListFooterComponent={footer}
-        ListEmptyComponent={empty}
-        onEndReached={() => onNearEnd?.(items.length)}
-        onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-        testID="entry-list"
-      />
-    </KeepPlace>
+    <FlashList
+      ref={list}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={item =>
+        typeof item === 'string' ? `day ${item}` : item.entry.id
+      }
+      getItemType={item => typeof item}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && styles.row}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      onEndReached={() => onNearEnd?.(items.length)}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+      testID="entry-list"
+    />
   );
 }
 
