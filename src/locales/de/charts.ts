@@ -1,5 +1,6 @@
 export const charts = {
   figure: '{{label}}: {{value}}',
+  notDrawn: 'Das Diagramm konnte nicht gezeichnet werden. Lade die Seite neu.',
   less: 'Weniger',
   more: 'Mehr',
   thousands: '\u00a0Tsd.',

@@ -45,9 +45,6 @@ export const reports = {
   },
   cashFlow: {
     title: 'Einnahmen und Ausgaben',
-    income: 'Einnahmen',
-    expense: 'Ausgaben',
-    net: 'Saldo',
     month: 'Nach Monat',
     year: 'Nach Jahr',
     withEarlier: 'Neben den Monaten davor',

@@ -44,9 +44,6 @@ export const reports = {
   },
   cashFlow: {
     title: 'Income and expense',
-    income: 'Income',
-    expense: 'Expense',
-    net: 'Net',
     month: 'By month',
     year: 'By year',
     withEarlier: 'Beside the months before',

@@ -4,7 +4,7 @@ import type { Series } from '../../components/charts/Legend';
 export function useFlowSeries(): Series[] {
   const { t } = useTranslation();
   return [
-    { label: t('reports.cashFlow.income'), colour: 'income' },
-    { label: t('reports.cashFlow.expense'), colour: 'expense' },
+    { label: t('common.totals.income'), colour: 'income' },
+    { label: t('common.totals.expense'), colour: 'expense' },
   ];
 }

@@ -41,7 +41,7 @@ export function CashFlowCard({ period }: { period: Period }): ReactElement {
         {FIGURES.map(figure => (
           <Stack key={figure} accessible gap="none">
             <AppText variant="caption" colour="muted">
-              {t(`reports.cashFlow.${figure}`)}
+              {t(figure === 'net' ? 'common.net' : `common.totals.${figure}`)}
             </AppText>
             <AppText
               variant="heading"
