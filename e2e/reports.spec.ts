@@ -20,6 +20,8 @@ import {
   startWithLedger,
 } from './support/flows';
 
+const FINGER_REST_MS = 200;
+
 const euros = (minor: number) =>
   (minor / 100).toLocaleString('en-US', { style: 'currency', currency: 'EUR' });
 
@@ -54,6 +56,8 @@ async function swipe(page: Page, from: Locator, right: number, down: number) {
   for (let step = 1; step <= 8; step += 1) {
     await touch('touchMove', step / 8);
   }
+  // Lifted in motion it would fling, and the next tap would only stop the fling.
+  await page.waitForTimeout(FINGER_REST_MS);
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
