@@ -7,6 +7,7 @@ import {
   expectBalances,
   expectTotals,
   saveEntry,
+  tapTwice,
 } from './support/entries';
 import { setStorageFull, shown, startWithLedger } from './support/flows';
 
@@ -163,7 +164,7 @@ test('an edit moves both sides, and a delete can be undone', async ({
 
   await shown(page, 'account-bank').click();
   await shown(page, `entry-${stored.id}`).click();
-  await shown(page, 'delete').click();
+  await tapTwice(page, 'delete');
   await expect(shown(page, 'account-balance')).toHaveText('€500.00');
   await page.getByTestId('toast-action').click();
   await expect(shown(page, 'account-balance')).toHaveText('€350.00');
@@ -190,10 +191,7 @@ test('a failed write keeps the input for Retry, and a double tap saves once', as
   await expect(page.getByTestId('transfer-from-now')).toHaveText('€500.00');
 
   await setStorageFull(page, false);
-  await shown(page, 'save').evaluate((button: HTMLElement) => {
-    button.click();
-    button.click();
-  });
+  await tapTwice(page, 'save');
   await expect(page.getByTestId('toast')).toContainText('Transfer saved');
   await expectBalances(page, { bank: '€398.00', savings: '€100.00' });
 });

@@ -32,3 +32,11 @@ export async function expectTotals(
   await expect(shown(page, 'total-income')).toHaveText(totals.income);
   await expect(shown(page, 'total-expense')).toHaveText(totals.expense);
 }
+
+/** Both taps land before the screen can react to the first. */
+export function tapTwice(page: Page, testId: string) {
+  return shown(page, testId).evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+}

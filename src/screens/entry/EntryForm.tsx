@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -42,6 +42,7 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
     Object.keys(dirtyFields).some(name => stored || name !== 'type'),
   );
   const deleteEntry = useDeleteEntry();
+  const deleting = useRef(false);
   const { type } = values;
   const plan = planOf(values);
 
@@ -66,8 +67,15 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
   }
 
   async function remove(entry: Entry): Promise<void> {
+    // A second tap would replace the Undo with one that restores nothing.
+    if (deleting.current) {
+      return;
+    }
+    deleting.current = true;
     if (await deleteEntry(entry)) {
       close();
+    } else {
+      deleting.current = false;
     }
   }
 

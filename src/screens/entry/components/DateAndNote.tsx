@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DateField } from '../../../components/forms/DateField';
@@ -10,16 +10,20 @@ import type { SectionProps } from './sectionProps';
 
 /** What a date needs at the normal text size. */
 const COLUMN_WIDTH = 160;
-/** A longer note gets a line of its own. */
-const SHORT_NOTE = 18;
+/** A note that fits beside the date. */
+const SHORT_NOTE = /^.{0,18}$/;
 
 export function DateAndNote({
-  values: { date, note },
+  values: { type, date, note },
   onChange,
 }: Pick<SectionProps, 'values' | 'onChange'>): ReactElement {
   const { t } = useTranslation();
   const rules = useFieldRules();
   const basis = { flexBasis: COLUMN_WIDTH * useWindowDimensions().fontScale };
+  // Decided once, so that the field does not move while it is typed in.
+  const [long] = useState(() => !SHORT_NOTE.test(note));
+  // A transfer has the most to fit on one screen.
+  const sideBySide = type === 'transfer' && !long;
   const tooLong = rules.check(transactionSchema.shape.note, note.trim());
   return (
     <Row wrap align="flex-start">
@@ -31,13 +35,12 @@ export function DateAndNote({
           onChange={day => onChange({ date: day })}
         />
       </View>
-      <View
-        style={[styles.column, note.length > SHORT_NOTE ? styles.wide : basis]}
-      >
+      <View style={[styles.column, sideBySide ? basis : styles.wide]}>
         <TextField
           label={t('common.note')}
           placeholder={t('entry.optional')}
           testID="note"
+          multiline={long}
           error={tooLong && t('entry.noteTooLong', { max: MAX_LENGTH.note })}
           value={note}
           onChange={text => onChange({ note: text })}

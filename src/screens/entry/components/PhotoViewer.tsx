@@ -45,7 +45,7 @@ export function PhotoViewer({
         style={styles.frame}
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       >
-        <ScrollView horizontal>
+        <ScrollView horizontal tabIndex={0}>
           <Image
             accessible
             aria-label={t('receipts.photo')}

@@ -38,6 +38,9 @@ export function TransferFields({
   const usable = ledger.accounts.filter(
     account => !account.archived || account === from || account === to,
   );
+  // With something to pay off, the keyboard would cover the shortcut for it.
+  const startsTyping =
+    value.amount === '' && usable.length >= 2 && preview?.owedMinor === 0;
   const part = { ...props, reading };
 
   return (
@@ -49,7 +52,7 @@ export function TransferFields({
       />
       <AmountField
         hero
-        autoFocus={!scheduled && value.amount === '' && usable.length >= 2}
+        autoFocus={startsTyping}
         label={t(toCurrency ? 'entry.sent' : 'common.amount')}
         testID="transfer-amount"
         colour="transfer"

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../components/format/useFormats';
 import type { Entry } from '../../../ledger/entries';
-import { findById, type Ledger } from '../../../ledger/ledger';
+import { findById, findEntry, type Ledger } from '../../../ledger/ledger';
 import { endsBeforeStart } from '../../../ledger/scheduleDates';
 import { type CategoryKind, transactionSchema } from '../../../ledger/schema';
 import {
@@ -20,6 +20,11 @@ import { readTransfer } from '../transferValues';
 
 /** The save, once it is known where the photo is. */
 export type EntryPlan = (photoPath: string | null) => Plan;
+
+/** An entry can change under its form, as when its rule is deleted. */
+function latest(ledger: Ledger, entry: Entry): Entry {
+  return findEntry(ledger, entry.id) ?? entry;
+}
 
 /** Turns the form's values into the change that saves them; null while a field is missing or wrong. */
 export function useEntryPlan(
@@ -41,7 +46,13 @@ export function useEntryPlan(
     const draft = { ...terms, id, date, note, keepRate };
     return () => ledger =>
       stored
-        ? editTransfer(ledger, stored, draft, currentInstant(), feeNames(t))
+        ? editTransfer(
+            ledger,
+            latest(ledger, stored),
+            draft,
+            currentInstant(),
+            feeNames(t),
+          )
         : addTransfer(ledger, draft, currentMoment(), feeNames(t), repeat);
   }
 
@@ -60,7 +71,12 @@ export function useEntryPlan(
     return receiptImagePath => ledger => {
       const draft = { ...fields, accountId: account.id, receiptImagePath };
       return stored
-        ? editTransaction(ledger, stored, draft, currentInstant())
+        ? editTransaction(
+            ledger,
+            latest(ledger, stored),
+            draft,
+            currentInstant(),
+          )
         : addTransaction(draft, currentInstant());
     };
   }
