@@ -73,6 +73,11 @@ describe('pace', () => {
     });
   });
 
+  it('is not given while a rate is missing', () => {
+    const sushi = expense('2027-01-02', 90_000, { accountId: 'yen' });
+    expect(pace([sushi], '2027-01-06')).toBeNull();
+  });
+
   it('is only for the running month', () => {
     const year = { ...FOOD, period: { kind: 'year', month: '2027-01' } };
     expect(pace([], '2027-02-01')).toBeNull();

@@ -12,7 +12,7 @@ import { scaleAmount, sum } from './money';
 import { limitsApply, type Portion, withShares } from './overview';
 import { budgetMonthOf, type Period, rangeOf } from './periods';
 import type { Account } from './schema';
-import { type Gaps, mergeGaps } from './valuation';
+import { type Gaps, hasGaps, mergeGaps } from './valuation';
 
 const HISTORY_MONTHS = 12;
 
@@ -84,16 +84,21 @@ export function historyOf(
   };
 }
 
-/** For the running month only. An entry dated ahead lowers what is left, and is not yet spent. */
+/** For a running month with complete figures. An entry dated ahead lowers what is left, and is not yet spent. */
 export function paceOf(
   ledger: Ledger,
   scope: DrillScope,
-  { limitMinor, leftMinor }: BudgetUse,
+  { limitMinor, leftMinor, gaps }: BudgetUse,
   today: Day,
 ): Pace | null {
   const range = rangeOf(scope.period, ledger.settings.monthStartDay);
   const isRunning = scope.period.kind === 'month' && inRange(today, range);
-  if (!isRunning || limitMinor === null || leftMinor === null) {
+  if (
+    !isRunning ||
+    hasGaps(gaps) ||
+    limitMinor === null ||
+    leftMinor === null
+  ) {
     return null;
   }
   const soFar = { from: range.from, to: today };

@@ -49,7 +49,7 @@ export function SpendingEntriesScreen(): ReactElement {
   return (
     <PushedScreen
       title={span ? labelsOf(span).title : whole.label}
-      subtitle={only ?? t(`spending.kind.${kind}`)}
+      subtitle={only ?? t(`common.totals.${kind}`)}
       scroll={false}
     >
       <WhenLoaded>

@@ -26,7 +26,7 @@ export function SpendingScreen(): ReactElement {
 
   return (
     <PushedScreen
-      title={t(kind === 'income' ? 'spending.kind.income' : 'spending.title')}
+      title={t(kind === 'income' ? 'common.totals.income' : 'spending.title')}
     >
       <PeriodPicker
         period={period}

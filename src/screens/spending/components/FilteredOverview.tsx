@@ -32,7 +32,7 @@ export function FilteredOverview({
             label={t('spending.kindLabel')}
             options={KINDS.map(id => ({
               id,
-              label: t(`spending.kind.${id}`),
+              label: t(`common.totals.${id}`),
               testID: `spending-${id}`,
             }))}
             value={scope.kind}

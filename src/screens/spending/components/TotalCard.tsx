@@ -63,7 +63,7 @@ export function TotalCard({
             {onShowEntries && breakdown.count > 0 && (
               <TextLink
                 label={count}
-                icon="arrow-down"
+                icon="list-outline"
                 onPress={onShowEntries}
                 testID="show-entries"
               />
