@@ -33,10 +33,13 @@ export function SwipeToDelete({
   const [swipedId, setSwipedId] = useState<string | null>(null);
 
   useLayoutEffect(() => {
-    if (swipedId !== null && swipedId !== id) {
-      swipeable.current?.reset();
-      setSwipedId(null);
+    if (swipedId === null || swipedId === id) {
+      return;
     }
+    swipeable.current?.reset();
+    // The row is reused before the drag's click arrives, which must not open the new record.
+    const timer = setTimeout(() => setSwipedId(null));
+    return () => clearTimeout(timer);
   }, [id, swipedId]);
 
   return (
@@ -63,7 +66,7 @@ export function SwipeToDelete({
     >
       {children({
         // A browser would take the end of the drag for a click.
-        disabled: swipedId === id,
+        disabled: swipedId !== null,
         accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
         onAccessibilityAction: ({ nativeEvent }) => {
           if (nativeEvent.actionName === 'delete') {
