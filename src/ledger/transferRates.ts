@@ -12,7 +12,7 @@ export interface Money {
   currency: string;
 }
 
-export type Quote = Omit<ExchangeRate, 'updatedAt'>;
+type Quote = Omit<ExchangeRate, 'updatedAt'>;
 
 export interface RateCheck {
   /** What the two amounts imply. */
