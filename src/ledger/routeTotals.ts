@@ -83,21 +83,12 @@ function valueRoute(ledger: Ledger, route: RouteSums): RouteTotal {
   return { ...route, baseMinor };
 }
 
-/** Transfers added up by where they went from and to. With `accountIds`, those that touch one of them. */
-export function routeTotals(
-  ledger: Ledger,
-  range: DayRange,
-  accountIds: readonly string[] = [],
-): RouteTotals {
+/** Transfers added up by where they went from and to. */
+export function routeTotals(ledger: Ledger, range: DayRange): RouteTotals {
   const bySource = new Map<string, Map<string, RouteSums>>();
   const fees: CategoryPart[] = [];
-  const isChosen = (id: string): boolean =>
-    accountIds.length === 0 || accountIds.includes(id);
   for (const transfer of transfersIn(ledger, range)) {
     const { fromAccountId, toAccountId } = transfer;
-    if (!isChosen(fromAccountId) && !isChosen(toAccountId)) {
-      continue;
-    }
     const route = remember(
       remember(bySource, fromAccountId, () => new Map<string, RouteSums>()),
       toAccountId,

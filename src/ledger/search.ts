@@ -26,6 +26,15 @@ const foldedNotes = memoise((entries: MonthEntries) =>
   entries.map(entry => foldText(entry.note)),
 );
 
+/** Folds the notes a month at a time, yielding the share that is done, so that a first search need not. */
+export function* prepareSearch(ledger: Ledger): Generator<number, void, void> {
+  const months = monthsIn(ledger).reverse();
+  for (const [index, [, entries]] of months.entries()) {
+    foldedNotes(entries);
+    yield (index + 1) / months.length;
+  }
+}
+
 function matcher({
   accountIds = [],
   categoryIds = [],

@@ -23,8 +23,7 @@ export const accounts = {
     title: 'Noch keine Buchungen',
     message: 'Hier steht jede Buchung mit dem Kontostand danach.',
   },
-  archiveHint:
-    'Behält seine Buchungen und zählt weiter zum Vermögen. Wiederkehrende Buchungen pausieren.',
+  archiveHint: 'Zählt weiter zum Vermögen. Wiederkehrendes pausiert.',
   unarchiveHint: 'Wird wieder für neue Buchungen angeboten.',
   archivedNotice:
     'Dieses Konto ist archiviert und nimmt keine neuen Buchungen an.',

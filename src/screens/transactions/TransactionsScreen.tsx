@@ -13,6 +13,7 @@ import { WhenLoaded } from '../common/WhenLoaded';
 import { Matches } from './components/Matches';
 import { ScopeControls } from './components/ScopeControls';
 import { NO_FILTERS, useListScope } from './hooks/useListScope';
+import { usePreparedSearch } from './hooks/usePreparedSearch';
 import { useSettledText } from './hooks/useSettledText';
 
 export function TransactionsScreen(): ReactElement {
@@ -21,6 +22,7 @@ export function TransactionsScreen(): ReactElement {
   const { monthStartDay } = useSettings();
   const { scope, change, text, setText } = useListScope();
   const searched = useSettledText(text);
+  usePreparedSearch(scope.allTime || text !== '');
   const filter = useMemo((): EntryFilter => {
     const { period, allTime, ...filters } = scope;
     const range = allTime ? undefined : rangeOf(period, monthStartDay);
