@@ -17,6 +17,8 @@ type CommonWord =
   | 'account'
   | 'category'
   | 'rateMissing'
+  | 'totals.income'
+  | 'totals.expense'
   | 'period.month';
 
 type PdfWord =
@@ -38,8 +40,6 @@ type PdfWord =
   | 'budget'
   | 'left'
   | 'over'
-  | 'income'
-  | 'expense'
   | 'amountsIn'
   | 'summaryDetail'
   | 'comparedWith'

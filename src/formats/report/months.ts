@@ -1,12 +1,19 @@
-import type { DayRange } from '../../ledger/calendar';
+import type { DayRange, Month } from '../../ledger/calendar';
 import type { Ledger } from '../../ledger/ledger';
 import { splitByMonth } from '../../ledger/periods';
 import { type Totals, totalsByColumn } from '../../ledger/totals';
 import { shortAmount } from '../chartGeometryAxis';
 import { pairedBars } from './charts';
 import type { Report } from './context';
-import { type Content, markup } from './html';
-import { inBaseCurrency, rateMark, section, toned, withSwatch } from './parts';
+import { type Content, type Html, markup } from './html';
+import {
+  inBaseCurrency,
+  keptWhole,
+  rateMark,
+  section,
+  toned,
+  withSwatch,
+} from './parts';
 import { INK } from './style';
 import { table } from './table';
 
@@ -24,6 +31,38 @@ function spanToShow({ selection, ledger }: Report): DayRange {
     : range;
 }
 
+function chart(
+  { t, formats, ledger }: Report,
+  months: readonly (Totals & { month: Month })[],
+): Html {
+  const suffixes = [
+    t('charts.thousands'),
+    t('charts.millions'),
+    t('charts.billions'),
+  ];
+  const yearOf = (month: Month): string =>
+    months.length > MONTHS_IN_YEAR ? ` ’${month.slice(2, 4)}` : '';
+  const key = [
+    withSwatch(INK.incomeBar, t('common.totals.income')),
+    withSwatch(INK.expenseBar, t('common.totals.expense')),
+  ];
+  const bars = pairedBars(
+    months.map(({ month, income, expense }) => ({
+      label: formats.monthShort(month) + yearOf(month),
+      income,
+      expense,
+    })),
+    minor =>
+      shortAmount(
+        minor,
+        ledger.settings.baseCurrency,
+        formats.locale,
+        suffixes,
+      ),
+  );
+  return markup`<div class="whole"><div class="key">${key}</div>${bars}</div>`;
+}
+
 /** Income against expense. For a single month it would only repeat the totals. */
 export function monthsSection(
   report: Report,
@@ -31,30 +70,12 @@ export function monthsSection(
   totals: Totals,
 ): Content {
   const { t, formats } = report;
-  const { baseCurrency, monthStartDay } = narrowed.settings;
+  const { monthStartDay } = narrowed.settings;
   const months = totalsByColumn(
     narrowed,
     splitByMonth(spanToShow(report), monthStartDay),
   );
   const money = (minor: number): string => inBaseCurrency(report, minor);
-  const suffixes = [
-    t('charts.thousands'),
-    t('charts.millions'),
-    t('charts.billions'),
-  ];
-  const chart = markup`<div class="lead"><div class="key">${[
-    withSwatch(INK.incomeBar, t('pdf.income')),
-    withSwatch(INK.expenseBar, t('pdf.expense')),
-  ]}</div>${pairedBars(
-    months.map(({ month, income, expense }) => ({
-      label:
-        formats.monthShort(month) +
-        (months.length > MONTHS_IN_YEAR ? ` ’${month.slice(2, 4)}` : ''),
-      income,
-      expense,
-    })),
-    minor => shortAmount(minor, baseCurrency, formats.locale, suffixes),
-  )}</div>`;
   const list = table(
     [
       {
@@ -68,7 +89,7 @@ export function monthsSection(
         total: t('common.total'),
       },
       ...(['income', 'expense', 'net'] as const).map(figure => ({
-        title: t(figure === 'net' ? 'common.net' : `pdf.${figure}`),
+        title: t(figure === 'net' ? 'common.net' : `common.totals.${figure}`),
         style: 'figure' as const,
         cell: (month: Totals) => money(month[figure]),
         total: money(totals[figure]),
@@ -78,6 +99,9 @@ export function monthsSection(
   );
   return (
     months.length > 1 &&
-    section({ title: t('pdf.byMonth'), rows: months.length }, [chart, list])
+    section({ title: t('pdf.byMonth') }, [
+      chart(report, months),
+      keptWhole(months.length, list),
+    ])
   );
 }

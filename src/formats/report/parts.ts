@@ -4,19 +4,30 @@ import { type Content, type Html, markup } from './html';
 
 export type Tone = 'income' | 'expense' | 'warning' | 'muted' | 'plain';
 
-// A section this short moves to the next page whole, and a longer one starts where it is.
-const SHORT_SECTION_ROWS = 14;
+const FEW_ROWS = 14;
 
 export function toned(tone: Tone, content: Content): Html {
   return markup`<span class="${tone}">${content}</span>`;
 }
 
+/** A few rows move to the next page together, and more start where they are. */
+export function keptWhole(rows: number, content: Content): Html {
+  return markup`<div class="${rows <= FEW_ROWS && 'whole'}">${content}</div>`;
+}
+
+interface SectionHead {
+  title: string;
+  detail?: Content;
+  /** Leave out for a section that may always break. */
+  rows?: number;
+}
+
 export function section(
-  { title, detail, rows }: { title: string; detail?: Content; rows: number },
+  { title, detail, rows = Infinity }: SectionHead,
   body: Content,
 ): Html {
-  return markup`<section class="${rows <= SHORT_SECTION_ROWS && 'whole'}">
-<div class="lead"><h2>${title}</h2><p class="muted">${detail}</p></div>${body}</section>`;
+  const lead = markup`<div class="lead"><h2>${title}</h2><p class="muted">${detail}</p></div>`;
+  return markup`<section>${keptWhole(rows, [lead, body])}</section>`;
 }
 
 export function notice(text: string): Html {

@@ -43,8 +43,16 @@ function* analyse(report: Report): Steps<Analysis> {
   const hasTotals = totals.categories.length > 0;
   return {
     totals: figures([
-      [t('pdf.income'), inBaseCurrency(report, totals.income), 'income'],
-      [t('pdf.expense'), inBaseCurrency(report, totals.expense), 'expense'],
+      [
+        t('common.totals.income'),
+        inBaseCurrency(report, totals.income),
+        'income',
+      ],
+      [
+        t('common.totals.expense'),
+        inBaseCurrency(report, totals.expense),
+        'expense',
+      ],
       [t('common.net'), inBaseCurrency(report, totals.net), 'plain'],
     ]),
     breakdown: hasTotals && [
@@ -85,6 +93,7 @@ function notices(report: Report, currencies: ReadonlySet<string>): Content {
 /** A printable page that loads nothing: a report, or a statement if it is of one whole account. */
 export function* writeReport(report: Report): Steps<string> {
   const { ledger, selection, periodName, paper, formats, t } = report;
+  const { baseCurrency } = ledger.settings;
   const account = statementAccount(selection);
   const { totals, breakdown, routes, ...analysis } = yield* stretch(
     analyse(report),
@@ -98,7 +107,7 @@ export function* writeReport(report: Report): Steps<string> {
   ]);
   const rates = ratesSection(
     report,
-    ratesUsed(currencies, ledger.settings.baseCurrency, ledger.exchangeRates),
+    ratesUsed(currencies, baseCurrency, ledger.exchangeRates),
   );
   const sections = account
     ? [
@@ -107,7 +116,7 @@ export function* writeReport(report: Report): Steps<string> {
           section(
             {
               title: t('pdf.summary'),
-              detail: t('pdf.summaryDetail'),
+              detail: t('pdf.summaryDetail', { currency: baseCurrency }),
               rows: 1,
             },
             totals,

@@ -43,7 +43,7 @@ header { padding-bottom: 10pt; border-bottom: 2pt solid ${INK.incomeBar}; }
 .kind { font-weight: 700; letter-spacing: 0.08em; text-transform: uppercase; color: ${INK.income}; }
 h1 { margin: 4pt 0 2pt; font-size: 22pt; line-height: 1.2; }
 h2 { font-size: 12pt; }
-section { margin-top: 20pt; }
+section { margin-top: 18pt; }
 .lead { margin-bottom: 5pt; break-after: avoid; break-inside: avoid; }
 .whole, tr, .notice, .figures { break-inside: avoid; }
 .muted { color: ${INK.muted}; }
@@ -62,7 +62,7 @@ section { margin-top: 20pt; }
 .swatch { flex: none; width: 7pt; height: 7pt; margin-top: 2.5pt; }
 .key { display: flex; gap: 12pt; }
 table { width: 100%; border-collapse: collapse; }
-th, td { padding: 3.5pt 0 3.5pt 10pt; text-align: left; vertical-align: top; }
+th, td { padding: 2.5pt 0 2.5pt 10pt; text-align: left; vertical-align: top; }
 th:first-child, td:first-child { padding-left: 0; }
 th { font-size: 8pt; font-weight: 500; color: ${INK.muted}; border-bottom: 0.75pt solid ${INK.text}; vertical-align: bottom; }
 td { border-bottom: 0.5pt solid ${INK.rule}; }

@@ -4,7 +4,7 @@ export const exporting = {
   formats: {
     csv: {
       name: 'CSV',
-      purpose: 'Jede Buchung als Zeile, für Tabellen oder die Buchhaltung.',
+      purpose: 'Jede Buchung als Zeile, für Tabellenprogramme.',
     },
     pdf: {
       name: 'PDF',
@@ -20,9 +20,9 @@ export const exporting = {
   dialects: {
     label: 'Trennzeichen',
     comma: 'Komma',
-    commaExample: 'Beträge wie 1234.50, passend für englische Tabellen.',
+    commaExample: 'Für Tabellen, die 1234.50 schreiben',
     semicolon: 'Semikolon',
-    semicolonExample: 'Beträge wie 1234,50, passend für deutsche Tabellen.',
+    semicolonExample: 'Für Tabellen, die 1234,50 schreiben',
   },
   openingRows: 'Anfangssalden',
   openingRowsHint: 'Ergänzt den Stand jedes Kontos zu Beginn des Zeitraums.',

@@ -14,10 +14,8 @@ export const pdf = {
     'Unvollständig: Für {{currencies}} fehlt der Wechselkurs. Diese Beträge sind in den Summen nicht enthalten.',
   tooMany:
     'Die {{entries, number}} Buchungen sind nicht aufgeführt, da ein PDF höchstens {{limit, number}} fasst. Ein CSV-Export enthält alle.',
-  income: 'Einnahmen',
-  expense: 'Ausgaben',
   summary: 'Einnahmen und Ausgaben',
-  summaryDetail: 'Auf diesem Konto, ohne Umbuchungen.',
+  summaryDetail: 'Auf diesem Konto, ohne Umbuchungen, in {{currency}}.',
   spending: 'Ausgaben nach Kategorie',
   incomeSources: 'Einnahmen nach Kategorie',
   share: 'Anteil',

@@ -4,7 +4,7 @@ export const exporting = {
   formats: {
     csv: {
       name: 'CSV',
-      purpose: 'Every entry as a row, for a spreadsheet or accounting program.',
+      purpose: 'Every entry as a row, for a spreadsheet.',
     },
     pdf: {
       name: 'PDF',
@@ -12,17 +12,16 @@ export const exporting = {
         'A report to print or hand on. Choose one account for a statement.',
     },
     json: {
-      name: 'Backup',
+      name: 'JSON backup',
       purpose: 'All your data in one JSON file that this app can restore.',
     },
   },
   dialects: {
     label: 'Separator',
     comma: 'Comma',
-    commaExample: 'Amounts read 1234.50, as spreadsheets in English expect.',
+    commaExample: 'For spreadsheets that write 1234.50',
     semicolon: 'Semicolon',
-    semicolonExample:
-      'Amounts read 1234,50, as spreadsheets in much of Europe expect.',
+    semicolonExample: 'For spreadsheets that write 1234,50',
   },
   openingRows: 'Opening balances',
   openingRowsHint: 'Adds each account’s balance at the start of the period.',

@@ -14,10 +14,8 @@ export const pdf = {
     'Incomplete: there is no exchange rate for {{currencies}}, so those amounts are left out of the totals.',
   tooMany:
     'The {{entries, number}} entries are not listed, as a PDF holds at most {{limit, number}}. Export them as CSV, or choose a shorter period.',
-  income: 'Income',
-  expense: 'Expenses',
   summary: 'Income and expenses',
-  summaryDetail: 'On this account, without transfers.',
+  summaryDetail: 'On this account, without transfers, in {{currency}}.',
   spending: 'Expenses by category',
   incomeSources: 'Income by category',
   share: 'Share',

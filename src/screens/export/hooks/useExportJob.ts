@@ -1,10 +1,10 @@
-import { useContext, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CoveredContext } from '../../../components/ui/CoveredContext';
 import { showToast } from '../../../components/ui/toast';
 import { stopIfCancelled, type Watcher } from '../../../services/runSteps';
 import type { Destination, SendFile } from '../../../services/sharing/types';
 import { whileInSystemUi } from '../../../state/lock/systemUi';
+import { useUnlocked } from './useUnlocked';
 
 /** One format's part in an export. */
 export interface FileMaker {
@@ -32,7 +32,7 @@ export function useExportJob(maker: FileMaker): ExportJob {
   const { t } = useTranslation();
   const [state, setState] = useState<JobState>(IDLE);
   const running = useRef<AbortController | null>(null);
-  const covered = useContext(CoveredContext);
+  const untilUnlocked = useUnlocked();
 
   async function run(
     destination: Destination,
@@ -48,6 +48,8 @@ export function useExportJob(maker: FileMaker): ExportJob {
     try {
       onProgress(null);
       const send = await maker.stage({ signal, onProgress });
+      // No share sheet may open over the lock.
+      await untilUnlocked();
       stopIfCancelled({ signal });
       onProgress(null);
       const delivery = send
@@ -67,12 +69,10 @@ export function useExportJob(maker: FileMaker): ExportJob {
 
   function cancel(): void {
     running.current?.abort();
-    running.current = null;
     setState(IDLE);
   }
 
-  // No share sheet may open over the lock, or after the user has left the screen.
-  useEffect(() => cancel, [covered]);
+  useEffect(() => () => running.current?.abort(), []);
 
   return {
     state,

@@ -1,0 +1,82 @@
+import { writeFileSync } from 'node:fs';
+import { sharing } from '.';
+import { phone } from '../../testing/phoneSheets';
+import { Cancelled } from '../runSteps';
+
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => require('../../testing/phoneSheets').fileLibrary,
+);
+jest.mock(
+  '@react-native-documents/picker',
+  () => require('../../testing/phoneSheets').pickerLibrary,
+);
+jest.mock(
+  'react-native-share',
+  () => require('../../testing/phoneSheets').shareLibrary,
+);
+
+const small = {
+  name: 'Café-貯金.csv',
+  mimeType: 'text/csv',
+  chunks: ['\uFEFFa,', 'é'],
+};
+// The odd start puts a piece's end in the middle of an emoji.
+const large = { ...small, chunks: ['x', '🍣'.repeat(300_000), 'end'] };
+
+it.each([small, large])(
+  'saves the text under its name, and keeps no copy (%#)',
+  async file => {
+    const send = await sharing.stage(file);
+    expect(await send('save')).toBe('saved');
+    expect(phone.received.map(({ name }) => name)).toEqual([file.name]);
+    expect(
+      phone.received[0]?.bytes.equals(Buffer.from(file.chunks.join(''))),
+    ).toBe(true);
+    expect(phone.files()).toEqual([]);
+  },
+);
+
+it('keeps a shared file for its reader until the sweep, which takes only exports', async () => {
+  expect(await (await sharing.stage(small))('share')).toBe('handedOver');
+  await (
+    await sharing.stage(small)
+  )('share');
+  expect(phone.files()).toEqual([small.name, small.name]);
+  writeFileSync(`${phone.temporary}/PDF_1.pdf`, '');
+  writeFileSync(`${phone.temporary}/other.db`, '');
+  await sharing.sweep();
+  await sharing.sweep();
+  expect(phone.files()).toEqual(['other.db']);
+});
+
+it.each(['save', 'share'] as const)(
+  'closing the %s sheet is no error',
+  async destination => {
+    phone.outcome = 'cancel';
+    expect(await (await sharing.stage(small))(destination)).toBe('cancelled');
+  },
+);
+
+it('fails when the chosen place could not be written', async () => {
+  phone.outcome = 'full';
+  await expect((await sharing.stage(small))('save')).rejects.toThrow(
+    'No space',
+  );
+});
+
+it('leaves no part of a file when the disk fills', async () => {
+  phone.writesLeft = 1;
+  await expect(sharing.stage(large)).rejects.toThrow('No space');
+  expect(phone.files()).toEqual([]);
+});
+
+it('reports progress, and leaves no part of a file when cancelled', async () => {
+  const controller = new AbortController();
+  const onProgress = jest.fn(() => controller.abort());
+  await expect(
+    sharing.stage(large, { signal: controller.signal, onProgress }),
+  ).rejects.toThrow(Cancelled);
+  expect(onProgress.mock.calls).toEqual([[expect.closeTo(0.44)]]);
+  expect(phone.files()).toEqual([]);
+});
