@@ -175,6 +175,7 @@ test('an account, the transactions and the overview open it with their scope', a
       `${path}?${new URLSearchParams({ scope: JSON.stringify(scope) })}`,
     );
     await openExport();
-    await expect(page.getByText(/-Card-2026-11\.(csv|pdf)$/)).toBeVisible();
+    await expect(page.getByText(/-2026-11\.(csv|pdf)$/)).toBeVisible();
+    await expect(shown(page, 'filter-accounts')).toContainText('Card');
   }
 });

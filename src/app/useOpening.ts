@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { i18n, pickLanguage } from '../locales';
 import { readDeviceLocale } from '../services/deviceLocale';
 import { claimStorage, files } from '../services/files';
+import { sharing } from '../services/sharing';
 import { type LedgerStore, openLedgerStore } from '../state/ledgerStore';
 import { currentDay } from '../state/stamps';
 
@@ -42,6 +43,8 @@ export function useOpening(): {
         showLanguageOf(null);
         await claimStorage(() => setOpening({ status: 'inOtherTab' }));
         present.claimed = true;
+        // Exports of earlier runs. What cannot be removed now waits for the next start.
+        sharing.sweep().catch(() => undefined);
       }
       await present.store?.close();
       const store = await openLedgerStore(files, currentDay());
