@@ -54,7 +54,7 @@ function Content(): ReactElement | null {
           )}
           {opening.status === 'open' && (
             <LedgerProvider key={opening.serial} store={opening.store}>
-              <OpenApp />
+              <OpenApp reopened={opening.serial > 1} />
             </LedgerProvider>
           )}
           <ToastHost />

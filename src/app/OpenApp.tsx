@@ -5,12 +5,12 @@ import { useSchedules } from '../screens/recurring/useSchedules';
 import { useLedgerPart, useLedgerStore } from '../state/LedgerProvider';
 import { Navigation } from './navigation/Navigation';
 
-/** The app on a ledger that opened. */
-export function OpenApp(): ReactElement {
+/** The app on a ledger that opened. One that was reopened may lack what the address names. */
+export function OpenApp({ reopened }: { reopened: boolean }): ReactElement {
   const firstRunDone = useLedgerPart(ledger => ledger.device.firstRunDone);
   const [beganInFirstRun] = useState(!firstRunDone);
   return firstRunDone ? (
-    <Planner atDashboard={beganInFirstRun} />
+    <Planner atDashboard={beganInFirstRun || reopened} />
   ) : (
     <FirstRunScreen />
   );

@@ -38,6 +38,7 @@ export function useOpening(): {
   }).current;
 
   const reopen = useCallback(async () => {
+    present.serial += 1;
     try {
       if (!present.claimed) {
         showLanguageOf(null);
@@ -49,7 +50,6 @@ export function useOpening(): {
       await present.store?.close();
       const store = await openLedgerStore(files, currentDay());
       present.store = store;
-      present.serial += 1;
       showLanguageOf(store);
       store.redux.subscribe(() => showLanguageOf(store));
       setOpening({ status: 'open', store, serial: present.serial });

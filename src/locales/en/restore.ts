@@ -162,7 +162,7 @@ export const restore = {
   },
   reminder: {
     title: 'Time for a backup',
-    message: 'Some entries have had none for {{days}} days.',
+    message: 'Entries over {{days}} days old are not backed up.',
   },
   damaged: {
     unreadable: {
