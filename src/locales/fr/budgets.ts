@@ -1,0 +1,23 @@
+export const budgets = {
+  title: 'Budgets',
+  spentOf: '{{spent}} sur {{limit}}',
+  left: 'Reste {{amount}}',
+  over: '{{amount}} de trop',
+  limitFor: 'Plafond pour {{month}}',
+  remove: 'Retirer le plafond',
+  removed: 'Plafond retiré',
+  overall: 'Tous les plafonds',
+  withoutLimit: 'Sans plafond',
+  spent: 'Dépensé : {{amount}}',
+  emptyMessage: 'Fixez un plafond à une catégorie pour voir ce qu’il reste.',
+  setUp: 'Définir des budgets',
+  copy: 'Copier le mois précédent',
+  copied_one: '{{count, number}} plafond copié',
+  copied_many: '{{count, number}} plafonds copiés',
+  copied_other: '{{count, number}} plafonds copiés',
+  conflictTitle: 'Remplacer vos plafonds ?',
+  conflictMessage:
+    'Ces catégories ont déjà un autre plafond ce mois-ci : {{names}}.',
+  keep: 'Les garder, copier le reste',
+  replace: 'Les remplacer',
+};

@@ -1,0 +1,20 @@
+export const categories = {
+  empty: 'Aucune catégorie',
+  defaults: {
+    groceries: 'Courses',
+    eatingOut: 'Restaurants',
+    housing: 'Logement',
+    transport: 'Transports',
+    bills: 'Factures',
+    shopping: 'Achats',
+    health: 'Santé',
+    leisure: 'Loisirs',
+    travel: 'Voyages',
+    fees: 'Frais',
+    otherExpense: 'Autres dépenses',
+    salary: 'Salaire',
+    sideWork: 'Activité annexe',
+    gifts: 'Cadeaux',
+    otherIncome: 'Autres revenus',
+  },
+};
