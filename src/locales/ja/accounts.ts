@@ -1,0 +1,32 @@
+export const accounts = {
+  title: '口座',
+  add: '口座を追加',
+  assets: '資産',
+  debts: '負債',
+  empty: {
+    title: '最初の口座を追加しましょう',
+    message: '現金、銀行口座、カード、ローンなど、記録は口座ごとに管理します。',
+  },
+  gone: { title: 'この口座は存在しません', action: '口座一覧を表示' },
+  balance: '残高',
+  balanceAfter: '残高 {{amount}}',
+  pay: '支払う',
+  repaid: '{{total}}のうち{{repaid}}返済済み',
+  addEntry: '記録を追加',
+  export: '書き出し',
+  more: 'その他',
+  noEntries: {
+    title: '記録はまだありません',
+    message: '記録とその時点の残高がここに表示されます。',
+  },
+  archiveHint: '履歴は残り、純資産にも含まれます。定期取引は一時停止します。',
+  unarchiveHint: '新しい記録で再び選べるようになります。',
+  archivedNotice: 'この口座はアーカイブ済みのため、記録を追加できません。',
+  deleteHint: 'この口座は使われていません。',
+  deleteBlocked: 'この口座は削除できません',
+  deleteReason:
+    '記録または定期取引で使われています。アーカイブならそれらを残せます。',
+  wasArchived: '口座をアーカイブしました',
+  wasUnarchived: '口座のアーカイブを解除しました',
+  wasDeleted: '口座を削除しました',
+};

@@ -1,0 +1,20 @@
+export const categories = {
+  empty: 'カテゴリはまだありません',
+  defaults: {
+    groceries: '食費',
+    eatingOut: '外食',
+    housing: '住居費',
+    transport: '交通費',
+    bills: '光熱・通信費',
+    shopping: '買い物',
+    health: '健康・医療',
+    leisure: '趣味・娯楽',
+    travel: '旅行',
+    fees: '手数料',
+    otherExpense: 'その他の支出',
+    salary: '給与',
+    sideWork: '副業',
+    gifts: 'お祝い金',
+    otherIncome: 'その他の収入',
+  },
+};
