@@ -1,0 +1,20 @@
+export const categories = {
+  empty: 'Nenhuma categoria ainda',
+  defaults: {
+    groceries: 'Mercado',
+    eatingOut: 'Restaurantes',
+    housing: 'Moradia',
+    transport: 'Transporte',
+    bills: 'Contas da casa',
+    shopping: 'Compras',
+    health: 'Saúde',
+    leisure: 'Lazer',
+    travel: 'Viagens',
+    fees: 'Tarifas',
+    otherExpense: 'Outras despesas',
+    salary: 'Salário',
+    sideWork: 'Renda extra',
+    gifts: 'Presentes',
+    otherIncome: 'Outras receitas',
+  },
+};

@@ -1,0 +1,63 @@
+export const entry = {
+  newTitle: {
+    expense: 'Nova despesa',
+    income: 'Nova receita',
+    transfer: 'Nova transferência',
+  },
+  editTitle: {
+    expense: 'Editar despesa',
+    income: 'Editar receita',
+    transfer: 'Editar transferência',
+  },
+  saved: {
+    expense: 'Despesa salva',
+    income: 'Receita salva',
+    transfer: 'Transferência salva',
+  },
+  missing: {
+    screen: 'Lançamento',
+    title: 'Este lançamento não existe mais',
+    message: 'Ele pode ter sido excluído ou substituído em uma restauração.',
+  },
+  type: 'Tipo',
+  optional: 'Opcional',
+  noteTooLong: 'Use no máximo {{max}} caracteres.',
+  checkFields: 'Confira os campos marcados.',
+  chooseCategory: 'Escolha uma categoria.',
+  chooseAccount: 'Escolha uma conta.',
+  noAccount: 'Escolha uma conta',
+  needsAccount:
+    'Todo lançamento pertence a uma conta. Adicione uma para começar.',
+  needsTwoAccounts:
+    'Uma transferência move dinheiro entre suas contas. Você precisa de pelo menos duas.',
+  addAccount: 'Adicionar conta',
+  duplicate: 'Duplicar',
+  postedBy:
+    'Lançado por “{{name}}”. Uma alteração aqui vale só para esta data.',
+  openRule: 'Editar a recorrência',
+  from: 'De',
+  to: 'Para',
+  swap: 'Inverter as contas',
+  nowAndAfter: 'agora {{now}}, depois {{after}}',
+  sent: 'Valor enviado',
+  received: 'Valor recebido',
+  overdraws: 'Isso deixa {{name}} no negativo. Você ainda pode salvar.',
+  payOff: 'Quitar {{amount}}',
+  moveAll: 'Tudo: {{amount}}',
+  repeat: 'Repetir',
+  rate: {
+    suggested: 'Pela sua cotação salva. Digite o que realmente chegou.',
+    useStored: 'Usar cotação salva',
+    far: 'Isso está longe da sua cotação salva, {{rate}}. Confira a vírgula nos dois valores.',
+    keep: 'Salvar como minha cotação',
+    keepFirst: 'Seus totais serão convertidos com ela.',
+    keepReplaces: 'Substitui {{rate}} nos seus totais.',
+  },
+  fee: {
+    add: 'Adicionar tarifa',
+    remove: 'Remover tarifa',
+    label: 'Tarifa',
+    hint: 'Uma despesa, além do valor enviado.',
+    category: 'Categoria da tarifa',
+  },
+};

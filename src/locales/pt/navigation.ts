@@ -1,0 +1,7 @@
+export const navigation = {
+  Dashboard: 'Início',
+  Transactions: 'Transações',
+  Reports: 'Relatórios',
+  Settings: 'Ajustes',
+  add: 'Adicionar transação',
+};
