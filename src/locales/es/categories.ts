@@ -1,0 +1,20 @@
+export const categories = {
+  empty: 'Aún no hay categorías',
+  defaults: {
+    groceries: 'Supermercado',
+    eatingOut: 'Restaurantes',
+    housing: 'Vivienda',
+    transport: 'Transporte',
+    bills: 'Facturas',
+    shopping: 'Compras',
+    health: 'Salud',
+    leisure: 'Ocio',
+    travel: 'Viajes',
+    fees: 'Comisiones',
+    otherExpense: 'Otros gastos',
+    salary: 'Sueldo',
+    sideWork: 'Trabajo extra',
+    gifts: 'Regalos',
+    otherIncome: 'Otros ingresos',
+  },
+};

@@ -1,0 +1,63 @@
+export const entry = {
+  newTitle: {
+    expense: 'Nuevo gasto',
+    income: 'Nuevo ingreso',
+    transfer: 'Nuevo traspaso',
+  },
+  editTitle: {
+    expense: 'Editar gasto',
+    income: 'Editar ingreso',
+    transfer: 'Editar traspaso',
+  },
+  saved: {
+    expense: 'Gasto guardado',
+    income: 'Ingreso guardado',
+    transfer: 'Traspaso guardado',
+  },
+  missing: {
+    screen: 'Movimiento',
+    title: 'Este movimiento ya no existe',
+    message: 'Quizá se eliminó o se reemplazó al restaurar.',
+  },
+  type: 'Tipo',
+  optional: 'Opcional',
+  noteTooLong: 'Usa {{max}} caracteres como máximo.',
+  checkFields: 'Revisa los campos marcados.',
+  chooseCategory: 'Elige una categoría.',
+  chooseAccount: 'Elige una cuenta.',
+  noAccount: 'Elige una cuenta',
+  needsAccount:
+    'Cada movimiento pertenece a una cuenta. Añade una para empezar.',
+  needsTwoAccounts:
+    'Un traspaso mueve dinero entre tus cuentas. Necesitas al menos dos.',
+  addAccount: 'Añadir cuenta',
+  duplicate: 'Duplicar',
+  postedBy: 'Registrado por «{{name}}». Los cambios solo afectan a esta fecha.',
+  openRule: 'Editar el recurrente',
+  from: 'De',
+  to: 'A',
+  swap: 'Intercambiar las cuentas',
+  nowAndAfter: 'ahora {{now}}, después {{after}}',
+  sent: 'Importe enviado',
+  received: 'Importe recibido',
+  overdraws: 'Esto deja {{name}} en negativo. Aun así puedes guardarlo.',
+  payOff: 'Liquidar {{amount}}',
+  moveAll: 'Todo: {{amount}}',
+  repeat: 'Repetir',
+  rate: {
+    suggested:
+      'Según tu tipo de cambio guardado. Escribe lo que llegó realmente.',
+    useStored: 'Usar el cambio guardado',
+    far: 'Difiere mucho de tu tipo de cambio guardado, {{rate}}. Revisa los decimales de ambos importes.',
+    keep: 'Guardar como mi tipo de cambio',
+    keepFirst: 'Se usará para convertir tus totales.',
+    keepReplaces: 'Reemplaza {{rate}} en tus totales.',
+  },
+  fee: {
+    add: 'Añadir comisión',
+    remove: 'Quitar comisión',
+    label: 'Comisión',
+    hint: 'Un gasto, aparte del importe enviado.',
+    category: 'Categoría de la comisión',
+  },
+};

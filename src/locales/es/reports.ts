@@ -1,0 +1,57 @@
+export const reports = {
+  title: 'Informes',
+  views: {
+    label: 'Informe',
+    spending: 'Gastos',
+    trends: 'Tendencias',
+    transfers: 'Traspasos',
+  },
+  export: 'Exportar este periodo',
+  empty: {
+    title: 'Aún no hay tendencias',
+    message: 'Añade una cuenta y algunos movimientos para verlas aquí.',
+    action: 'Añadir una cuenta',
+  },
+  notBegun: 'Este periodo aún no empieza.',
+  top: { label: 'Categoría principal', none: 'No hay gastos en este periodo.' },
+  change: {
+    label: 'Gastos',
+    new: 'Nuevo',
+    nothing: 'Nada que comparar.',
+    incomplete: 'Las cifras están incompletas.',
+    against: 'Frente a {{amount}}\n{{range}}',
+    sameDays: 'Frente a {{amount}} en los mismos días\n{{range}}',
+  },
+  overBudget: {
+    label: 'Límites superados',
+    count: '{{over, number}} de {{all, number}}',
+    excess: '{{name}}: {{amount}} de más',
+    more: 'y {{count, number}} más',
+    within: 'Ningún límite superado.',
+    noLimits: 'No hay límites fijados.',
+    custom: 'Los límites son para meses completos.',
+  },
+  daily: {
+    label: 'Promedio diario',
+    days_one: 'Gasto en {{count, number}} día',
+    days_many: 'Gasto en {{count, number}} días',
+    days_other: 'Gasto en {{count, number}} días',
+  },
+  categories: { title: 'Gastos por categoría' },
+  cashFlow: {
+    title: 'Ingresos y gastos',
+    month: 'Por mes',
+    year: 'Por año',
+    withEarlier: 'Junto a los meses anteriores',
+    none: 'No hay ingresos ni gastos en este periodo.',
+  },
+  netWorth: {
+    on: 'Al {{day}}',
+    change: '{{amount}} en este periodo',
+    unchanged: 'Sin cambios en este periodo',
+  },
+  monthTrend: {
+    title: 'A lo largo del mes',
+    subtitle: 'Ingresos y gastos acumulados día a día',
+  },
+};
