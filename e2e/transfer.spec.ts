@@ -122,6 +122,16 @@ test('a stored rate suggests, flags a slipped decimal and never replaces what wa
   await expectBalances(page, { bank: '€400.00', yen: '¥16,000' });
 });
 
+test('an amount received in one currency is not carried into another', async ({
+  page,
+}) => {
+  await start(page, '/transfer/new?toAccountId=rupees');
+  await shown(page, 'transfer-amount').fill('10');
+  await shown(page, 'transfer-received').fill('860');
+  await choose(page, 'transfer-to', 'yen');
+  await expect(shown(page, 'transfer-received')).toHaveValue('1634');
+});
+
 test('a fee is an expense whose row opens its transfer', async ({ page }) => {
   await start(page, '/transfer/new?toAccountId=cash');
   await shown(page, 'transfer-fee-add').click();

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Stack } from '../../../components/ui/Stack';
+import { findById } from '../../../ledger/ledger';
 import type { TransferPreview } from '../../../ledger/transferPreview';
+import { useLedgerPart } from '../../../state/LedgerProvider';
 import { swapped } from '../transferValues';
 import { RouteCard } from './RouteCard';
 import type { TransferPartProps } from './transferPartProps';
@@ -19,6 +21,16 @@ export function RouteCards({
   const { from, to } = reading;
   const missing = showErrors ? t('entry.chooseAccount') : undefined;
   const same = from === to ? t('storage.problems.sameAccount') : undefined;
+  const accounts = useLedgerPart(ledger => ledger.accounts);
+
+  // An amount received in one currency is not that amount in another.
+  function chooseTo(toId: string): void {
+    const keepsCurrency = findById(accounts, toId)?.currency === to?.currency;
+    onChange(
+      keepsCurrency ? { toId } : { toId, received: null, keepRate: false },
+    );
+  }
+
   return (
     <Row gap="sm">
       <Stack grow gap="sm">
@@ -28,7 +40,7 @@ export function RouteCards({
           account={from}
           balance={preview?.from}
           error={from ? undefined : missing}
-          onChange={fromId => onChange({ fromId })}
+          onChange={fromId => onChange({ fromId, keepRate: false })}
         />
         <RouteCard
           label={t('entry.to')}
@@ -36,7 +48,7 @@ export function RouteCards({
           account={to}
           balance={preview?.to}
           error={to ? same : missing}
-          onChange={toId => onChange({ toId })}
+          onChange={chooseTo}
         />
       </Stack>
       <IconButton
