@@ -23,7 +23,7 @@ export const accounts = {
     title: 'Noch keine Buchungen',
     message: 'Hier steht jede Buchung mit dem Kontostand danach.',
   },
-  archiveHint: 'Zählt weiter zum Vermögen. Wiederkehrendes pausiert.',
+  archiveHint: 'Zählt weiter zum Vermögen. Daueraufträge pausieren.',
   unarchiveHint: 'Wird wieder für neue Buchungen angeboten.',
   archivedNotice:
     'Dieses Konto ist archiviert und nimmt keine neuen Buchungen an.',

@@ -51,7 +51,7 @@ export const restore = {
     transfers: 'Umbuchungen',
     categories: 'Kategorien',
     budgets: 'Budgets',
-    recurringRules: 'Wiederkehrend',
+    recurringRules: 'Daueraufträge',
     exchangeRates: 'Wechselkurse',
     photos: 'Belegfotos',
   },
@@ -92,7 +92,7 @@ export const restore = {
     transactions: 'Buchung {{position, number}}',
     transfers: 'Umbuchung {{position, number}}',
     budgets: 'Budget {{position, number}}',
-    recurringRules: 'Wiederkehrende Buchung {{position, number}}',
+    recurringRules: 'Dauerauftrag {{position, number}}',
     exchangeRates: 'Wechselkurs {{position, number}}',
   },
   fields: {

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { FitText } from '../../../components/ui/FitText';
-import { Icon } from '../../../components/ui/Icon';
-import { Touchable } from '../../../components/ui/Touchable';
+import { RoundAction } from '../../../components/ui/RoundAction';
+import { Row } from '../../../components/ui/Row';
 import type { Month } from '../../../ledger/calendar';
-import { colours, radius, space } from '../../../theme';
 import { NEW, useAppNavigation } from '../../common/routes';
 
 export function QuickActions({ month }: { month: Month }): ReactElement {
@@ -34,35 +31,18 @@ export function QuickActions({ month }: { month: Month }): ReactElement {
     },
   ] as const;
   return (
-    <View style={styles.row}>
+    <Row gap="xs" align="flex-start">
       {actions.map(({ id, icon, open }) => (
-        <Touchable
+        <RoundAction
           key={id}
+          icon={icon}
+          colour={id}
           label={t(`dashboard.actions.${id}`)}
+          caption={t(id === 'budget' ? 'budgets.title' : `common.${id}`)}
           onPress={open}
           testID={`quick-${id}`}
-          style={styles.action}
-        >
-          <View style={[styles.circle, { backgroundColor: colours[id] }]}>
-            <Icon name={icon} size={26} colour="onAccent" />
-          </View>
-          <FitText variant="caption" align="center">
-            {t(id === 'budget' ? 'budgets.title' : `common.${id}`)}
-          </FitText>
-        </Touchable>
+        />
       ))}
-    </View>
+    </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingVertical: space.xs },
-  action: { flex: 1, alignItems: 'center', gap: space.xs + 2 },
-  circle: {
-    width: 52,
-    height: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-  },
-});
