@@ -3,6 +3,10 @@ import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { de } from './de';
 import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { ja } from './ja';
+import { pt } from './pt';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,6 +18,10 @@ declare module 'i18next' {
 export const LANGUAGES = [
   { code: 'en', name: 'English', texts: en },
   { code: 'de', name: 'Deutsch', texts: de },
+  { code: 'es', name: 'Español', texts: es },
+  { code: 'fr', name: 'Français', texts: fr },
+  { code: 'pt', name: 'Português', texts: pt },
+  { code: 'ja', name: '日本語', texts: ja },
 ] as const;
 
 export type Language = (typeof LANGUAGES)[number]['code'];
