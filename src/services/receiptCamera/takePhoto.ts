@@ -24,6 +24,7 @@ export async function takePhoto(output: CameraPhotoOutput): Promise<string> {
   try {
     return await readFile(path, 'base64');
   } finally {
-    await unlink(path);
+    // A leftover temporary file is no reason to lose the scan.
+    await unlink(path).catch(() => undefined);
   }
 }

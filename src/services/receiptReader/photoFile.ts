@@ -17,6 +17,7 @@ export async function withPhotoFile<Result>(
   try {
     return await read(path);
   } finally {
-    await unlink(path);
+    // A leftover temporary file is no reason to lose the scan.
+    await unlink(path).catch(() => undefined);
   }
 }
