@@ -23,7 +23,9 @@ const compileOnly = prefixes => [
 ];
 
 const shared = {
-  modulePathIgnorePatterns: ['<rootDir>/(.cache|dist|android|ios)/'],
+  modulePathIgnorePatterns: [
+    '<rootDir>/(.cache|dist|android|ios|bench/node_modules)/',
+  ],
   cacheDirectory: '<rootDir>/.cache/jest',
   setupFilesAfterEnv: ['<rootDir>/jest/hermes.js', '<rootDir>/jest/seed.js'],
 };

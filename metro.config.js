@@ -1,3 +1,12 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const defaults = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaults, {
+  resolver: {
+    blockList: [
+      defaults.resolver.blockList,
+      /[/\\]bench[/\\]node_modules[/\\]/,
+    ].flat(),
+  },
+});
