@@ -150,6 +150,27 @@ describe('the total', () => {
     expect(totalOf(text)).toBe(expected);
   });
 
+  it.each([
+    '20% Tip 6.30 | Total 37.80',
+    'Tip 10% 3.15 | Total 34.65\nTip 15% 4.73 | Total 36.23',
+    'Suggested gratuity\n18%: 5.67 | Total 37.17\n22%: 6.93 | Total 38.43',
+    'Add a tip?\nTip | Total\n15% | Total 36.23\n20% | Amount due 37.80',
+    'Propina sugerida 10 % 3,15 | Total 34,65',
+  ])('leaves out a tip that is only offered: %j', offers => {
+    const bill = 'Noodles | 29.00\nTax | 2.50\nTotal | 31.50';
+    expect(totalOf(`${bill}\n${offers}`)).toBe(3150);
+    expect(totalOf(`${bill}\n${offers}\nVisa | 40.00`)).toBe(3150);
+  });
+
+  it.each([
+    'Tip 20% | 6.30\nTotal | 37.80',
+    'Total with 20% tip | 37.80',
+    'Tip | 6.30\nTotal incl. 7% VAT | 37.80',
+    'Tip 10% 3.15 | Total 34.65\nTip | 6.30\nGrand total | 37.80',
+  ])('keeps a tip that was paid: %j', tip => {
+    expect(totalOf(`Total | 31.50\n${tip}`)).toBe(3780);
+  });
+
   it("follows the currency's decimals", () => {
     expect(totalOf('Total | 12.750', 'KWD')).toBe(12750);
     expect(totalOf('Total | $ 12.750', 'COP')).toBe(1275000);

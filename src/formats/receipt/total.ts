@@ -29,6 +29,20 @@ function roleOf(label: string): Role | null {
   return words.ROUNDING.test(label) ? 'rounding' : null;
 }
 
+/**
+ * Drops the tips that a bill only offers: rows with a percentage that name a tip,
+ * or are listed under a row that does. A tip that was paid has its total on another row.
+ */
+function withoutTipOffers(rows: readonly string[]): string[] {
+  let isAboutTips = false;
+  return rows.filter(row => {
+    const isOption =
+      /\d ?%/.test(row) && !words.INCLUDING.test(row) && !words.TAX.test(row);
+    isAboutTips = words.TIP.test(row) || (isAboutTips && isOption);
+    return !(isAboutTips && isOption);
+  });
+}
+
 function figuresIn(rows: readonly string[], amountsIn: AmountFinder): Figure[] {
   const pieces = rows.flatMap(row => row.split(NEXT_LABEL));
   return pieces.flatMap((piece, index) => {
@@ -82,7 +96,10 @@ export function findTotal(
   rows: readonly string[],
   currency: string,
 ): number | null {
-  const figures = figuresIn(rows, amountFinderFor(rows, currency));
+  const figures = figuresIn(
+    withoutTipOffers(rows),
+    amountFinderFor(rows, currency),
+  );
   // Below the payment come tax tables and loyalty balances, with totals of their own.
   const bill = figures.slice(0, paymentIndex(figures));
   const payment = figures.slice(bill.length);

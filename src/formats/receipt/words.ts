@@ -34,14 +34,19 @@ export const SUBTOTAL = anyOf(
   '小計',
 );
 
+const TIP_WORDS = 'tips?|gratuity|trinkgeld|propinas?|pourboires?|gorjetas?';
+
+export const TIP = anyOf([TIP_WORDS], 'チップ');
+
 /** Sums of something other than the price: things counted, saved, or before tax. */
 export const OTHER_SUM = anyOf(
   [
-    'qty|quantity|items?|savings?|saved|disc|discounts?|points?|tips?|excl?|excluding|exclusive|before',
-    'artikel|anzahl|rabatt|gespart|ersparnis|punkte|trinkgeld|netto|ohne',
-    'articulos?|unidades|descuentos?|ahorro|puntos|propina|base|sin',
-    'articles?|remises?|economies?|pourboire|ht|hors',
-    'itens|qtde?|descontos?|poupanca|pontos|gorjeta|sem',
+    'qty|quantity|items?|savings?|saved|disc|discounts?|points?|excl?|excluding|exclusive|before',
+    'artikel|anzahl|rabatt|gespart|ersparnis|punkte|netto|ohne',
+    'articulos?|unidades|descuentos?|ahorro|puntos|base|sin',
+    'articles?|remises?|economies?|ht|hors',
+    'itens|qtde?|descontos?|poupanca|pontos|sem',
+    TIP_WORDS,
   ],
   '点数|値引|割引|税抜|対象',
 );
