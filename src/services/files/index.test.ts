@@ -138,3 +138,14 @@ test('after clearing, new files are still kept out of iCloud', async () => {
   await files.writeText('b', '');
   expect(mockDevice.calls).toContain('exclude ./data');
 });
+
+test('a clear that is cut off shows no file, and the next start finishes it', async () => {
+  await files.writeText('ledger/a.json', '{}');
+  mockDevice.cannotDelete = true;
+  await expect(files.clear()).rejects.toThrow('Could not remove');
+  expect(await files.list('ledger')).toEqual([]);
+
+  mockDevice.cannotDelete = false;
+  await claimStorage(jest.fn());
+  expect(mockFs.readdirSync(mockDocuments.path)).toEqual(['data']);
+});

@@ -13,6 +13,8 @@ import { base64ToText, textToBase64 } from './base64';
 import type { FileStore } from './types';
 
 const ROOT = `${DocumentDirectoryPath}/data`;
+/** Where `clear` moves the files to delete them. */
+const ERASED = `${ROOT}-erased`;
 
 const absolute = (path: string): string => (path ? `${ROOT}/${path}` : ROOT);
 const parentOf = (path: string): string => path.slice(0, path.lastIndexOf('/'));
@@ -68,11 +70,17 @@ export const files: FileStore = {
   },
   remove: path => removeIfPresent(absolute(path)),
   async clear() {
-    await removeIfPresent(ROOT);
+    await removeIfPresent(ERASED);
+    // A rename is one step, so being cut off leaves every file or none.
+    if (await exists(ROOT)) await moveFile(ROOT, ERASED);
     await DeviceSupport.flush(DocumentDirectoryPath);
+    await removeIfPresent(ERASED);
   },
 };
 
 /** Call before using `files`. A phone runs one copy of the app, so it never waits. */
-export const claimStorage: (onWaiting: () => void) => Promise<void> = () =>
-  ensureFolder(ROOT);
+export const claimStorage: (onWaiting: () => void) => Promise<void> = () => {
+  // Finishes a `clear` that was cut off. If it cannot, the next start tries again.
+  removeIfPresent(ERASED).catch(() => undefined);
+  return ensureFolder(ROOT);
+};
