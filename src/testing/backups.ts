@@ -106,7 +106,7 @@ export function backupText(ledger: Ledger = everyRecord): string {
 }
 
 export function readText(text: string) {
-  return finish(readBackup(parseDocument(text)));
+  return finish(readBackup(finish(parseDocument(text))));
 }
 
 /** What a backup must carry: all but what the device remembers for itself. */

@@ -1,4 +1,6 @@
 import { SCHEMA_VERSION } from '../../ledger/schema';
+import type { Steps } from '../steps';
+import { parseJsonObject } from './json';
 import { BackupRefused, type FileProblem } from './refusal';
 
 export const APP_MARK = 'budget';
@@ -14,28 +16,31 @@ export function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-function whyNotJson(text: string): FileProblem {
-  if (!text.startsWith('{')) {
-    return CSV_START.test(text.slice(0, 500)) ? 'csv' : 'notABackup';
+function whyNoObject(text: string): FileProblem {
+  if (!text) {
+    return 'empty';
   }
-  // A cut can fall after a record's brace too, but the file's own follows a list, an object, a stray comma or a line break.
-  const isClosed = /(?:[\]},]\s*|\n)}$/.test(text.slice(-100));
-  return isClosed ? 'brokenJson' : 'cutOff';
+  return CSV_START.test(text.slice(0, 500)) ? 'csv' : 'notABackup';
 }
 
-function parseJson(text: string): unknown {
+function* parseJson(text: string): Steps<BackupDocument> {
+  if (!text.startsWith('{')) {
+    throw new BackupRefused(whyNoObject(text));
+  }
   try {
-    return JSON.parse(text);
+    return yield* parseJsonObject(text);
   } catch {
-    throw new BackupRefused(text ? whyNotJson(text) : 'empty');
+    // A cut can fall after a record's brace too, but the file's own follows a list, an object, a stray comma or a line break.
+    const isClosed = /(?:[\]},]\s*|\n)}$/.test(text.slice(-100));
+    throw new BackupRefused(isClosed ? 'brokenJson' : 'cutOff');
   }
 }
 
 /** Tells a backup that this release can read from any other text. */
-export function parseDocument(text: string): BackupDocument {
+export function* parseDocument(text: string): Steps<BackupDocument> {
   // Trimming also drops a byte-order mark.
-  const parsed = parseJson(text.trim());
-  if (!isObject(parsed) || parsed.app !== APP_MARK) {
+  const parsed = yield* parseJson(text.trim());
+  if (parsed.app !== APP_MARK) {
     throw new BackupRefused('notABackup');
   }
   const version = parsed.schemaVersion;

@@ -28,7 +28,7 @@ async function seal(pieces: string[], passphrase = 'open sesame') {
 }
 
 async function open(text: string, passphrase = 'open sesame') {
-  const envelope = envelopeOf(parseDocument(text));
+  const envelope = envelopeOf(finish(parseDocument(text)));
   if (!envelope) {
     throw new Error('Not encrypted');
   }

@@ -1,12 +1,12 @@
 import * as z from 'zod';
-import { parseDocument } from '../../formats/backup/document';
-import { type Backup, readBackup } from '../../formats/backup/read';
+import type { Backup } from '../../formats/backup/read';
 import { photoPathsIn } from '../../formats/backup/receipts';
 import { closeBackup, writeRecords } from '../../formats/backup/write';
 import type { Ledger } from '../../ledger/ledger';
 import type { FileStore } from '../../services/files/types';
 import { runSteps, type Watcher, watchStretch } from '../../services/runSteps';
 import { currentInstant, newId } from '../stamps';
+import { checkPlain } from './openBackup';
 
 export const SAFETY_FOLDER = 'safety';
 
@@ -70,8 +70,8 @@ export async function readSafetyCopy(
   for (let part = 0; part < parts; part += 1) {
     texts.push(await files.readText(`${path}.${part}`));
   }
-  const steps = readBackup(parseDocument(texts.join('')), new Set(photos));
-  return { ...(await runSteps(steps, watcher)), lastBackupAt };
+  const backup = await checkPlain(texts.join(''), watcher, new Set(photos));
+  return { ...backup, lastBackupAt };
 }
 
 /** Deletes every other copy, whole or begun. */
