@@ -12,6 +12,7 @@ import {
 import { expense, ledgerWith } from '../../testing/records';
 import { reopened, storeWith, TODAY } from '../../testing/stores';
 import { type LedgerStore, openLedgerStore } from '../ledgerStore';
+import { UnreadableStore } from '../storage/reader';
 import { restoreBackup, restoreOverDamage } from './restoreBackup';
 import { readSafetyCopy } from './safetyCopy';
 
@@ -157,16 +158,57 @@ describe.each(['before', 'halfway', 'after'] as const)(
   },
 );
 
-it('over a store that cannot be opened keeps every old file', async () => {
-  const { files } = await storeWithOwn();
-  files.contents
-    .set('ledger/manifest-0', 'junk')
-    .set('ledger/manifest-1', 'more junk');
-  const before = [...files.contents.values()];
-  await restoreOverDamage(files, backup);
-  expect(contentsOf(await reopened(files))).toEqual(contentsOf(everyRecord));
-  const kept = await files.list('damaged');
-  expect(
-    kept.map(name => files.contents.get(`damaged/${name}`)).sort(),
-  ).toEqual(before.sort());
+describe('over a store that cannot be opened', () => {
+  async function damagedFiles() {
+    const { files } = await storeWithOwn();
+    files.contents
+      .set('ledger/manifest-0', 'junk')
+      .set('ledger/manifest-1', 'more junk');
+    return files;
+  }
+
+  it('keeps every old file', async () => {
+    const files = await damagedFiles();
+    const before = [...files.contents.values()];
+    await restoreOverDamage(files, backup);
+    expect((await reopened(files)).accounts).toEqual(everyRecord.accounts);
+    expect(await photosOf(files)).toEqual([PHOTO]);
+    const kept = await files.list('damaged');
+    expect(
+      kept.map(name => files.contents.get(`damaged/${name}`)).sort(),
+    ).toEqual(before.sort());
+  });
+
+  it.each(['before', 'halfway'] as const)(
+    'is never taken for empty when a step fails %s, and can be tried again',
+    async failure => {
+      let failed = true;
+      for (let failing = 1; failed; failing += 1) {
+        const files = await damagedFiles();
+        const before = [...files.contents.values()];
+        let steps = 0;
+        files.failure = operation => {
+          steps += Number(operation !== 'read');
+          return steps === failing
+            ? failure
+            : steps > failing
+              ? 'before'
+              : null;
+        };
+        failed = await restoreOverDamage(files, backup).then(
+          () => false,
+          () => true,
+        );
+        files.failure = () => null;
+        if (failed) {
+          await expect(reopened(files)).rejects.toThrow(UnreadableStore);
+          await restoreOverDamage(files, backup);
+        }
+        expect(await photosOf(files)).toEqual([PHOTO]);
+        expect([...files.contents.values()]).toEqual(
+          expect.arrayContaining(before),
+        );
+      }
+    },
+  );
 });

@@ -1,12 +1,19 @@
 import type { Backup } from '../../formats/backup/read';
-import { PHOTO_FOLDER, photoPathOf } from '../../formats/backup/receipts';
+import {
+  PHOTO_FOLDER,
+  photoPathOf,
+  photoPathsIn,
+} from '../../formats/backup/receipts';
 import type { Ledger } from '../../ledger/ledger';
 import type { FileStore } from '../../services/files/types';
 import { type Watcher, watchStretch } from '../../services/runSteps';
-import { type LedgerStore, openLedgerStore } from '../ledgerStore';
+import type { LedgerStore } from '../ledgerStore';
 import { importPhotos, sweepPhotos } from '../photos';
-import { currentDay, currentInstant, newId } from '../stamps';
-import { DAMAGED_FOLDER, setStoreAside } from '../storage/setAside';
+import { currentInstant } from '../stamps';
+import { LEDGER_FOLDER, SLOTS } from '../storage/manifest';
+import { emptyStore } from '../storage/reader';
+import { setAside } from '../storage/setAside';
+import { LedgerWriter } from '../storage/writer';
 import {
   keepOnlySafetyCopy,
   SAFETY_FOLDER,
@@ -102,25 +109,37 @@ export async function restoreBackup(
   }
 }
 
+/** The names that each folder of the store holds, manifests first: without them, half a store cannot open. */
+async function listStore(
+  files: FileStore,
+): Promise<[folder: string, name: string][]> {
+  const found: [string, string][] = [];
+  for (const folder of [LEDGER_FOLDER, PHOTO_FOLDER, SAFETY_FOLDER]) {
+    for (const name of await files.list(folder)) {
+      found[SLOTS.some(slot => slot === name) ? 'unshift' : 'push']([
+        folder,
+        name,
+      ]);
+    }
+  }
+  return found;
+}
+
 /** Restores where no store opens. The old one's files, photos and safety copy are moved aside and kept. */
 export async function restoreOverDamage(
   files: FileStore,
   backup: Restorable,
   progress: Progress = {},
 ): Promise<void> {
-  await setStoreAside(files);
-  for (const folder of [PHOTO_FOLDER, SAFETY_FOLDER]) {
-    for (const name of await files.list(folder)) {
-      await files.move(
-        `${folder}/${name}`,
-        `${DAMAGED_FOLDER}/${name}.${newId()}`,
-      );
+  const old = await listStore(files);
+  const writer = new LedgerWriter(files, emptyStore());
+  const ledger = await prepare(files, writer.committed, backup, progress);
+  const needed = new Set(photoPathsIn(ledger));
+  await writer.commitOverDamage(ledger, async () => {
+    for (const [folder, name] of old) {
+      if (!needed.has(`${folder}/${name}`)) {
+        await setAside(files, name, folder);
+      }
     }
-  }
-  const store = await openLedgerStore(files, currentDay());
-  try {
-    await restoreBackup(store, backup, progress);
-  } finally {
-    await store.close();
-  }
+  });
 }

@@ -7,7 +7,6 @@ import { openLedgerStore } from '../ledgerStore';
 import { seal, unseal } from './checksum';
 import { NewerStore } from './manifest';
 import { UnreadableStore } from './reader';
-import { setStoreAside } from './setAside';
 
 const first = ledgerWith([
   expense('2026-11-10', 1000),
@@ -112,21 +111,22 @@ test.each([
     files =>
       (files.failure = operation => (operation === 'read' ? 'before' : null)),
   ],
-])(
-  'a store with %s is not taken for empty, and can be set aside whole',
-  async (_name, harm) => {
-    const { files, newest } = await twoGenerations();
-    harm(files, newest);
-    const before = new Map(files.contents);
-    await expect(openLedgerStore(files, TODAY)).rejects.toThrow(
-      UnreadableStore,
-    );
-    expect(files.contents).toEqual(before);
-    await setStoreAside(files);
-    expect(keptAside(files).sort()).toEqual([...before.values()].sort());
-    expect((await reopened(files)).accounts).toEqual([]);
-  },
-);
+])('a store with %s is not taken for empty', async (_name, harm) => {
+  const { files, newest } = await twoGenerations();
+  harm(files, newest);
+  const before = new Map(files.contents);
+  await expect(openLedgerStore(files, TODAY)).rejects.toThrow(UnreadableStore);
+  expect(files.contents).toEqual(before);
+});
+
+test('a damaged month of the very first save does not bring back first run', async () => {
+  const { files } = await storeWith(first);
+  const { months } = unseal(files.contents.get('ledger/manifest-1'));
+  damage(files, `ledger/${months['2027-01'].file}`);
+  const ledger = await reopened(files);
+  expect(absentMonthsIn(ledger, 'unreadable')).toEqual(['2027-01']);
+  expect(balanceOf(ledger, 'bank')).toBe(-5550);
+});
 
 test('a store from a later release is refused, with no fallback', async () => {
   const { files, newest } = await twoGenerations();

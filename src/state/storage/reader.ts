@@ -37,6 +37,16 @@ export interface OpenedStore {
   fellBack: boolean;
 }
 
+export function emptyStore(listed: string[] = []): OpenedStore {
+  return {
+    ledger: createLedger(),
+    manifest: null,
+    previous: null,
+    listed,
+    fellBack: false,
+  };
+}
+
 async function readPart(files: FileStore, part: Part): Promise<string> {
   return verify(await files.readText(pathOf(part.file)), part.checksum);
 }
@@ -139,13 +149,7 @@ export async function openStore(
   if (!newest) {
     // The first slot is written, empty, before any data. Alone, it never held any.
     if (listed.every(name => name === SLOTS[0])) {
-      return {
-        ledger: createLedger(),
-        manifest: null,
-        previous: null,
-        listed,
-        fellBack: false,
-      };
+      return emptyStore(listed);
     }
     throw new UnreadableStore();
   }
@@ -160,7 +164,11 @@ export async function openStore(
     absentMonthsIn(ledger, 'unreadable').some(
       month => newest.months[month]?.file !== older?.months[month]?.file,
     );
-  const olderLedger = older && lastSaveIsDamaged ? await read(older) : null;
+  // The empty generation before the first save is nothing to go back to.
+  const olderLedger =
+    older && older.generation > 0 && lastSaveIsDamaged
+      ? await read(older)
+      : null;
   if (olderLedger) {
     return {
       ledger: olderLedger,

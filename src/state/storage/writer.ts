@@ -65,6 +65,26 @@ export class LedgerWriter {
     this.committed = ledger;
   }
 
+  /**
+   * Commits where no generation opens. `makeWay` removes the old files only once the new parts
+   * are written, so up to the commit the store stays unreadable and is never taken for empty.
+   */
+  async commitOverDamage(
+    ledger: Ledger,
+    makeWay: () => Promise<void>,
+  ): Promise<void> {
+    const manifest = await this.writeParts(
+      ledger,
+      describe(this.committed, 0),
+    ).catch(async error => {
+      await this.sweep();
+      throw error;
+    });
+    await makeWay();
+    await this.writeManifest(manifest);
+    this.committed = ledger;
+  }
+
   /** Deletes the files that neither manifest names. What it cannot delete waits for the next sweep. */
   async sweep(): Promise<void> {
     if (this.holdsDamage) {
