@@ -51,7 +51,12 @@ export function useOpening(): {
       const store = await openLedgerStore(files, currentDay());
       present.store = store;
       showLanguageOf(store);
-      store.redux.subscribe(() => showLanguageOf(store));
+      store.redux.subscribe(() => {
+        // First run's own choice must outlast a save that fails.
+        if (store.redux.getState().ledger.device.firstRunDone) {
+          showLanguageOf(store);
+        }
+      });
       setOpening({ status: 'open', store, serial: present.serial });
     } catch (error) {
       setOpening({ status: 'failed', error });

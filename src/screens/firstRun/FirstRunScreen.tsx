@@ -25,11 +25,16 @@ export function FirstRunScreen(): ReactElement {
   const [baseCurrency, setBaseCurrency] = useState(deviceCurrency);
 
   function finish(): void {
-    void save({
-      add: { categories: defaultCategories(language) },
-      settings: { language, baseCurrency },
-      device: { firstRunDone: true },
-    });
+    // A failure's Retry can still be on screen when a later try has worked.
+    void save(({ device }) =>
+      device.firstRunDone
+        ? null
+        : {
+            add: { categories: defaultCategories(language) },
+            settings: { language, baseCurrency },
+            device: { firstRunDone: true },
+          },
+    );
   }
 
   if (step === 'pin') {
