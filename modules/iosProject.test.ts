@@ -38,3 +38,19 @@ test('the privacy manifest declares no tracking and no collected data', () => {
   });
   expect(project).toContain('PrivacyInfo.xcprivacy in Resources */,');
 });
+
+test('the app has one scene, whose delegate is in the sources', () => {
+  expect(info).toMatchObject({
+    UIApplicationSceneManifest: {
+      UIApplicationSupportsMultipleScenes: false,
+      UISceneConfigurations: {
+        UIWindowSceneSessionRoleApplication: [
+          { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+        ],
+      },
+    },
+  });
+  expect(read('AppDelegate.swift')).toMatch(
+    /^class SceneDelegate: .*UIWindowSceneDelegate/m,
+  );
+});
