@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import '../../locales';
@@ -13,9 +14,19 @@ jest.mock('../../services/deviceLocale', () => ({
 }));
 jest.mock('@react-native-community/datetimepicker', () => {
   const { View } = require('react-native');
-  return (props: object) => <View {...props} testID="calendar" />;
+  return {
+    __esModule: true,
+    default: (props: object) => <View {...props} testID="calendar" />,
+    DateTimePickerAndroid: {
+      open: jest.fn(),
+      dismiss: jest.fn(async () => true),
+    },
+  };
 });
 jest.useFakeTimers();
+beforeEach(jest.clearAllMocks);
+
+const dialog = jest.mocked(DateTimePickerAndroid);
 
 const LATE_ON_NEW_YEARS_EVE = new Date(2026, 11, 31, 23, 30);
 
@@ -25,26 +36,38 @@ function openCalendar(system: 'android' | 'ios') {
   render(<DateField label="Date" value="2027-01-06" onChange={onChange} />);
   fireEvent.press(screen.getByLabelText('Date, 6 Jan 2027'));
   act(() => jest.advanceTimersByTime(100));
-  return { onChange, calendar: screen.getByTestId('calendar') };
+  return { onChange, options: dialog.open.mock.lastCall?.[0] };
 }
 
 it('opens at local noon and takes the local day on Android', () => {
-  const { onChange, calendar } = openCalendar('android');
-  expect(calendar.props.value).toEqual(new Date(2027, 0, 6, 12));
-  fireEvent(calendar, 'valueChange', {}, LATE_ON_NEW_YEARS_EVE);
+  const { onChange, options } = openCalendar('android');
+  expect(options.value).toEqual(new Date(2027, 0, 6, 12));
+  act(() => options.onValueChange({}, LATE_ON_NEW_YEARS_EVE));
   expect(onChange).toHaveBeenCalledWith('2026-12-31');
-  expect(screen.queryByTestId('calendar')).toBeNull();
+  expect(dialog.dismiss).toHaveBeenCalled();
+});
+
+it('leaves the Android dialog alone when the form renders again', () => {
+  const { options } = openCalendar('android');
+  const onChange = jest.fn();
+  screen.rerender(
+    <DateField label="Date" value="2027-01-06" onChange={onChange} />,
+  );
+  expect(dialog.open).toHaveBeenCalledTimes(1);
+  act(() => options.onValueChange({}, LATE_ON_NEW_YEARS_EVE));
+  expect(onChange).toHaveBeenCalledWith('2026-12-31');
 });
 
 it('keeps the date when the Android dialog is dismissed', () => {
-  const { onChange, calendar } = openCalendar('android');
-  fireEvent(calendar, 'dismiss');
+  const { onChange, options } = openCalendar('android');
+  act(() => options.onDismiss());
   expect(onChange).not.toHaveBeenCalled();
-  expect(screen.queryByTestId('calendar')).toBeNull();
+  expect(dialog.dismiss).toHaveBeenCalled();
 });
 
 it('waits for Done on iOS', () => {
-  const { onChange, calendar } = openCalendar('ios');
+  const { onChange } = openCalendar('ios');
+  const calendar = screen.getByTestId('calendar');
   fireEvent(calendar, 'valueChange', {}, LATE_ON_NEW_YEARS_EVE);
   expect(onChange).not.toHaveBeenCalled();
   fireEvent.press(screen.getByText('Done'));

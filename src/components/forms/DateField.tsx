@@ -1,5 +1,13 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useContext, useState } from 'react';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import {
+  type ReactElement,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { ALL_TIME, dayOf, noonOf } from '../../ledger/calendar';
@@ -44,12 +52,7 @@ export function DateField(props: DateFieldProps): ReactElement {
         onPress={() => setDraft(noonOf(value ?? dayOf(new Date())))}
       />
       {draft && !covered && Platform.OS === 'android' && (
-        <DateTimePicker
-          {...LIMITS}
-          value={draft}
-          onValueChange={(_, date) => choose(date)}
-          onDismiss={close}
-        />
+        <AndroidCalendar day={draft} onChoose={choose} onClose={close} />
       )}
       {/* The iOS calendar also reports a turn of its month wheel, so it needs Done. */}
       {draft && Platform.OS === 'ios' && (
@@ -75,6 +78,33 @@ export function DateField(props: DateFieldProps): ReactElement {
       )}
     </>
   );
+}
+
+interface AndroidCalendarProps {
+  day: Date;
+  onChoose: (day: Date) => void;
+  onClose: () => void;
+}
+
+/** Opens the dialog once. The library's component would put it back to `day` at every render. */
+function AndroidCalendar({
+  day,
+  onChoose,
+  onClose,
+}: AndroidCalendarProps): null {
+  const choose = useEffectEvent(onChoose);
+  const close = useEffectEvent(onClose);
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...LIMITS,
+      value: day,
+      onValueChange: (_, date) => choose(date),
+      onDismiss: () => close(),
+    });
+    // In the background Android refuses; the dialog then stays, under the lock.
+    return () => void DateTimePickerAndroid.dismiss('date').catch(() => false);
+  }, [day]);
+  return null;
 }
 
 const styles = StyleSheet.create({
