@@ -51,9 +51,9 @@ export function PushedScreen({
         colors={accentGradient}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 0 }}
-        style={{ paddingTop: top }}
       >
-        <View style={styles.header}>
+        {/* A margin here, since iOS leaves the gradient's own padding unpainted. */}
+        <View style={[styles.header, { marginTop: top }]}>
           <View style={styles.side}>
             {goBack && (
               <IconButton
