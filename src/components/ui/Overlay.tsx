@@ -7,7 +7,6 @@ import {
 } from 'react';
 import {
   Keyboard,
-  Modal,
   Pressable,
   type StyleProp,
   StyleSheet,
@@ -16,6 +15,7 @@ import {
 import { colours } from '../../theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { CoveredContext } from './CoveredContext';
+import { TopWindow } from './TopWindow';
 
 interface OverlayProps {
   visible: boolean;
@@ -40,7 +40,7 @@ function ModalWindow({
   style,
   children,
 }: Omit<OverlayProps, 'visible'>): ReactElement {
-  // iOS drops a modal that opens in the same frame in which another closes.
+  // A frame late: mounted together with the sheet that holds it, it would lie under that sheet.
   const [presented, setPresented] = useState(false);
   useEffect(() => {
     Keyboard.dismiss();
@@ -49,15 +49,12 @@ function ModalWindow({
   }, []);
 
   return (
-    <Modal
-      visible={presented}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <AboveKeyboard style={style} onAccessibilityEscape={onClose}>
+    <TopWindow visible={presented} aria-label={label} onRequestClose={onClose}>
+      <AboveKeyboard
+        style={style}
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+      >
         {children}
         {/* Last, so that a browser's first focus goes to the content. */}
         <Pressable
@@ -68,7 +65,7 @@ function ModalWindow({
           style={styles.scrim}
         />
       </AboveKeyboard>
-    </Modal>
+    </TopWindow>
   );
 }
 

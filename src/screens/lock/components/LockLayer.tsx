@@ -2,11 +2,11 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import {
   BackHandler,
   Keyboard,
-  Modal,
   Platform,
   StyleSheet,
   View,
 } from 'react-native';
+import { TopWindow } from '../../../components/ui/TopWindow';
 import { colours } from '../../../theme';
 
 interface LockLayerProps {
@@ -23,18 +23,11 @@ export function LockLayer({ onBack, children }: LockLayerProps): ReactElement {
       {children}
     </View>
   );
-  // In a window of its own, neither the back button nor a keyboard's focus reaches the app beneath.
-  return Platform.OS === 'android' ? (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onBack ?? BackHandler.exitApp}
-    >
-      {page}
-    </Modal>
-  ) : (
+  // On top, it keeps Android's back button from the app beneath and covers a share sheet on iOS.
+  return Platform.OS === 'web' ? (
     page
+  ) : (
+    <TopWindow onRequestClose={onBack ?? BackHandler.exitApp}>{page}</TopWindow>
   );
 }
 
