@@ -8,7 +8,7 @@ import {
   useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useFormats } from '../../components/format/useFormats';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { SwipeToDelete } from '../../components/ui/SwipeToDelete';
@@ -125,7 +125,8 @@ export function EntryList<Item extends { entry: Entry }>({
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // In a browser, keyboardDismissMode would also end typing when a search returns the list to its top.
+      onScrollBeginDrag={Keyboard.dismiss}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.content}
       testID="entry-list"
