@@ -24,7 +24,7 @@ const compileOnly = prefixes => [
 
 const shared = {
   modulePathIgnorePatterns: [
-    '<rootDir>/(.cache|dist|android|ios|bench/node_modules)/',
+    '<rootDir>/(.cache|dist|android|ios|bench/peer/node_modules)/',
   ],
   cacheDirectory: '<rootDir>/.cache/jest',
   setupFilesAfterEnv: ['<rootDir>/jest/hermes.js', '<rootDir>/jest/seed.js'],

@@ -6,7 +6,7 @@ module.exports = mergeConfig(defaults, {
   resolver: {
     blockList: [
       defaults.resolver.blockList,
-      /[/\\]bench[/\\]node_modules[/\\]/,
+      /[/\\]bench[/\\]peer[/\\]node_modules[/\\]/,
     ].flat(),
   },
 });
