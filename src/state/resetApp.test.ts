@@ -47,17 +47,14 @@ it('leaves no file, even of a queued save, and opens the lock last', async () =>
   expect(mockCalls).toEqual(['exports', 'reminders', 'reopen', 'lock']);
 });
 
-it.each(['ledger', 'receipts', 'safety', 'damaged'])(
-  'keeps the lock while %s remains, and can run again',
-  async folder => {
-    const store = await usedApp();
-    files.failure = (_operation, path) =>
-      path.startsWith(folder) ? 'before' : null;
-    await expect(resetApp(store, mockCall('reopen'))).rejects.toThrow();
-    expect(files.contents.has('lock/a')).toBe(true);
-    expect(mockCalls).not.toContain('lock');
-    files.failure = () => null;
-    await resetApp(store, mockCall('reopen'));
-    expect(files.contents.size).toBe(0);
-  },
-);
+it('leaves all data and the lock if it fails, and can run again', async () => {
+  const store = await usedApp();
+  const before = new Map(files.contents);
+  files.failure = operation => (operation === 'remove' ? 'before' : null);
+  await expect(resetApp(store, mockCall('reopen'))).rejects.toThrow();
+  expect(files.contents).toEqual(before);
+  expect(mockCalls).not.toContain('lock');
+  files.failure = () => null;
+  await resetApp(store, mockCall('reopen'));
+  expect(files.contents.size).toBe(0);
+});

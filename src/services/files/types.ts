@@ -18,6 +18,6 @@ export interface FileStore {
   move(from: string, to: string): Promise<void>;
   /** Resolves if the file is already gone. */
   remove(path: string): Promise<void>;
-  /** Removes every file in every folder. */
+  /** Removes every file in every folder, in one step that needs no free space: all go, or none. */
   clear(): Promise<void>;
 }

@@ -2,7 +2,7 @@ import type { FileStore } from '../../services/files/types';
 import { newId } from '../stamps';
 import { LEDGER_FOLDER } from './manifest';
 
-export const DAMAGED_FOLDER = 'damaged';
+const DAMAGED_FOLDER = 'damaged';
 
 /** Keeps a file that could not be used, where no later save can overwrite or delete it. */
 export function setAside(
