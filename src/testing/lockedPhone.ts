@@ -1,6 +1,8 @@
 import { FakeFiles } from '../services/files/fake';
 import { createFakeSecureLock } from '../services/secureLock/fake';
+import { FakeSpareNote } from '../services/spareNote/fake';
 import { LockStore } from '../state/lock/lockStore';
+import { RecordFiles } from '../state/lock/recordFiles';
 
 export const PIN = '2580';
 export const PROMPT = { title: 'Unlock', cancel: 'Use PIN' };
@@ -8,6 +10,7 @@ export const PROMPT = { title: 'Unlock', cancel: 'Use PIN' };
 /** A phone with its files, keystore and two clocks, on which the app can be started again. */
 export class Phone {
   readonly files = new FakeFiles();
+  readonly note = new FakeSpareNote();
   readonly device = createFakeSecureLock();
   wall = Date.parse('2027-01-06T12:00:00Z');
   lock = this.newLock();
@@ -50,6 +53,10 @@ export class Phone {
   }
 
   private newLock() {
-    return new LockStore(this.files, this.device, () => this.wall);
+    return new LockStore(
+      new RecordFiles(this.files, this.note),
+      this.device,
+      () => this.wall,
+    );
   }
 }

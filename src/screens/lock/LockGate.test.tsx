@@ -22,6 +22,9 @@ jest.mock('../../services/files', () => ({
 jest.mock('../../services/secureLock', () => ({
   secureLock: require('../../services/secureLock/fake').createFakeSecureLock(),
 }));
+jest.mock('../../services/spareNote', () => ({
+  spareNote: new (require('../../services/spareNote/fake').FakeSpareNote)(),
+}));
 jest.mock('../reset/ResetAppButton', () => ({ ResetAppButton: () => null }));
 
 const device = secureLock as ReturnType<typeof createFakeSecureLock>;

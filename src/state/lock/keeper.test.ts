@@ -55,8 +55,35 @@ it('gives back a try that the keystore did not answer', async () => {
   expect(phone.lock.getState().tries.pin.failed).toBe(4);
 });
 
-it('counts in memory on a full disk, and stores the count once it can', async () => {
+it('keeps counting across restarts on a full disk, until the right PIN', async () => {
   const phone = await Phone.withPin();
+  phone.files.failure = operation => (operation === 'write' ? 'halfway' : null);
+  for (let made = 0; made < 5; made++) {
+    await phone.enterWrongPins(1);
+    await phone.restart();
+  }
+  expect(phone.wait).toBe(30);
+  phone.pass(30);
+  expect(await phone.lock.enterPin(PIN)).toBe('match');
+  await phone.restart();
+  expect(phone.lock.getState().tries.pin.failed).toBe(0);
+});
+
+it('drops the count of a full disk once the files are written again', async () => {
+  const phone = await Phone.withPin();
+  phone.files.failure = operation => (operation === 'write' ? 'before' : null);
+  await phone.enterWrongPins(4);
+  phone.files.failure = () => null;
+  await phone.lock.enterPin(PIN);
+  await phone.restart();
+  expect(phone.lock.getState().tries.pin.failed).toBe(0);
+  await phone.lock.erase();
+  expect(await phone.note.read()).toBeNull();
+});
+
+it('counts in memory when nothing can be written, and stores the count once it can', async () => {
+  const phone = await Phone.withPin();
+  phone.note.write = () => Promise.reject(new Error('Full too'));
   phone.files.failure = operation => (operation === 'write' ? 'halfway' : null);
   await phone.enterWrongPins(5);
   expect(phone.wait).toBe(30);

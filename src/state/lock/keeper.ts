@@ -1,6 +1,5 @@
-import type { FileStore } from '../../services/files/types';
 import type { PinVerdict } from '../../services/secureLock/types';
-import { type Credentials, RecordFiles } from './recordFiles';
+import type { Credentials, RecordFiles } from './recordFiles';
 import { type StoredTries, waitAfter, waitLeft } from './waits';
 
 export type Secret = 'pin' | 'recovery';
@@ -28,15 +27,12 @@ export const NO_TRIES: Record<Secret, Tries> = {
 export class Keeper {
   credentials: Credentials | null = null;
   tries = NO_TRIES;
-  private readonly files: RecordFiles;
   private unsaved = false;
 
   constructor(
-    files: FileStore,
+    private readonly files: RecordFiles,
     private readonly clocks: Clocks,
-  ) {
-    this.files = new RecordFiles(files);
-  }
+  ) {}
 
   async load(): Promise<void> {
     const record = await this.files.read();

@@ -1,4 +1,3 @@
-import type { FileStore } from '../../services/files/types';
 import type {
   BiometricPromptText,
   BiometricVerdict,
@@ -8,7 +7,7 @@ import { createQueue } from '../queue';
 import { Keeper, NO_TRIES, type Secret, type Verdict } from './keeper';
 import { LOADING, type LockState } from './lockState';
 import { isPin } from './pin';
-import type { Credentials } from './recordFiles';
+import type { Credentials, RecordFiles } from './recordFiles';
 import {
   createRecoveryCode,
   hashRecoveryCode,
@@ -25,7 +24,7 @@ export class LockStore {
   private readonly keeper: Keeper;
 
   constructor(
-    files: FileStore,
+    files: RecordFiles,
     private readonly device: SecureLock,
     wall: () => number,
   ) {

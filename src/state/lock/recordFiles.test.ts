@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { FakeFiles } from '../../services/files/fake';
+import { FakeSpareNote } from '../../services/spareNote/fake';
 import { RecordFiles } from './recordFiles';
 
 const recordWith = (failedAttempts: number) => ({
@@ -16,8 +17,10 @@ const recordWith = (failedAttempts: number) => ({
   },
 });
 
+const recordsIn = (files: FakeFiles) =>
+  new RecordFiles(files, new FakeSpareNote());
 const storedCount = async (files: FakeFiles) =>
-  (await new RecordFiles(files).read())?.tries.pin.failedAttempts ?? 0;
+  (await recordsIn(files).read())?.tries.pin.failedAttempts ?? 0;
 
 it('never loses the record or goes back, whichever writes fail or are cut off', async () => {
   const failure = fc.constantFrom(null, null, 'before', 'halfway', 'after');
@@ -28,7 +31,7 @@ it('never loses the record or goes back, whichever writes fail or are cut off', 
   await fc.assert(
     fc.asyncProperty(fc.array(step, { maxLength: 8 }), async steps => {
       const files = new FakeFiles();
-      let store = new RecordFiles(files);
+      let store = recordsIn(files);
       let committed = 0;
       for (const [index, { failures, restart }] of steps.entries()) {
         const coming = [...failures];
@@ -40,7 +43,7 @@ it('never loses the record or goes back, whichever writes fail or are cut off', 
         );
         expect(await storedCount(files)).toBeGreaterThanOrEqual(committed);
         if (restart) {
-          store = new RecordFiles(files);
+          store = recordsIn(files);
           await store.read();
         }
       }
@@ -53,7 +56,7 @@ it.each(['lock/record-0', 'lock/record-1'])(
   'has the newest count although %s is damaged',
   async path => {
     const files = new FakeFiles();
-    const store = new RecordFiles(files);
+    const store = recordsIn(files);
     await store.write(recordWith(1));
     await store.write(recordWith(2));
     files.contents.set(path, '');

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { FileStore } from '../../services/files/types';
+import type { SpareNote } from '../../services/spareNote/types';
 import { seal, unseal } from '../storage/checksum';
 
 const FOLDER = 'lock';
@@ -24,6 +25,12 @@ const copySchema = z.object({
   }),
 });
 
+/** Tries that could not be written to the files. They hold until the copy that they follow is replaced. */
+const noteSchema = z.object({
+  follows: z.string(),
+  tries: copySchema.shape.record.shape.tries,
+});
+
 type Copy = z.infer<typeof copySchema>;
 export type LockRecord = Copy['record'];
 export type Credentials = LockRecord['credentials'];
@@ -37,6 +44,10 @@ interface Slot {
 
 const generationIn = (slot: Slot): number => slot.copy?.generation ?? 0;
 
+/** The salt tells it from the same generation of an earlier lock. */
+const nameOf = ({ generation, record }: Copy): string =>
+  `${generation}:${record.credentials.pinSalt}`;
+
 /**
  * The lock record, kept twice. Only the absence of both copies means "no PIN".
  * Calls must not overlap.
@@ -44,7 +55,10 @@ const generationIn = (slot: Slot): number => slot.copy?.generation ?? 0;
 export class RecordFiles {
   private generation = 0;
 
-  constructor(private readonly files: FileStore) {}
+  constructor(
+    private readonly files: FileStore,
+    private readonly note: SpareNote,
+  ) {}
 
   /** Null if there is no PIN. Rejects if there is one and no copy can be read. */
   async read(): Promise<LockRecord | null> {
@@ -52,7 +66,7 @@ export class RecordFiles {
     if (!newer.copy && (older.exists || newer.exists)) {
       throw new Error('The lock record cannot be read');
     }
-    return newer.copy?.record ?? null;
+    return newer.copy && this.withNotedTries(newer.copy);
   }
 
   /** The first copy is the commit. The second keeps an older record from ever coming back. */
@@ -60,7 +74,15 @@ export class RecordFiles {
     const [older, newer] = await this.slotsByAge();
     this.generation += 1;
     const text = seal({ generation: this.generation, record });
-    await this.writeCopy(older, text);
+    try {
+      await this.writeCopy(older, text);
+    } catch (error) {
+      if (newer.copy) {
+        const noted = { follows: nameOf(newer.copy), tries: record.tries };
+        await this.note.write(JSON.stringify(noted)).catch(() => undefined);
+      }
+      throw error;
+    }
     await this.writeCopy(newer, text).catch(() => undefined);
   }
 
@@ -69,6 +91,17 @@ export class RecordFiles {
     for (const { path } of await this.slotsByAge()) {
       await this.files.remove(path);
     }
+    await this.note.remove().catch(() => undefined);
+  }
+
+  private async withNotedTries(copy: Copy): Promise<LockRecord> {
+    const noted = await this.note
+      .read()
+      .then(text => noteSchema.parse(JSON.parse(text ?? '')))
+      .catch(() => null);
+    return noted?.follows === nameOf(copy)
+      ? { ...copy.record, tries: noted.tries }
+      : copy.record;
   }
 
   /** Read afresh each time, as a call that failed may or may not have taken effect. */
