@@ -29,17 +29,16 @@ interface DonutChartProps {
   selectedId?: string | null;
   /** Gets null for a tap on the selected slice or beside the ring. */
   onSelect?: (id: string | null) => void;
-  small?: boolean;
+
   /** Shown in the centre. */
   children?: ReactNode;
   testID: string;
 }
 
-/** `lift` is how far a selected slice grows outwards. */
-const SIZES = {
-  full: { side: 240, thickness: 28, lift: 6 },
-  small: { side: 112, thickness: 15, lift: 0 },
-};
+const SIDE = 240;
+const THICKNESS = 28;
+/** How far a selected slice grows outwards. */
+const LIFT = 6;
 const THUMB_MARGIN = 10;
 const MARKER = 8;
 
@@ -49,21 +48,20 @@ export function DonutChart({
   currency,
   selectedId,
   onSelect,
-  small,
   children,
   testID,
 }: DonutChartProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormats();
-  const { side, thickness, lift } = small ? SIZES.small : SIZES.full;
-  const centre = { x: side / 2, y: side / 2 };
-  const outer = side / 2 - lift;
-  const ring = { centre, outer, inner: outer - thickness };
+
+  const centre = { x: SIDE / 2, y: SIDE / 2 };
+  const outer = SIDE / 2 - LIFT;
+  const ring = { centre, outer, inner: outer - THICKNESS };
   const arcs = sliceAngles(slices);
   const selected = arcs.find(arc => arc.id === selectedId);
 
   const shapes = arcs.map((arc): Shape => ({
-    path: arcPath(arc === selected ? { ...ring, outer: side / 2 } : ring, arc),
+    path: arcPath(arc === selected ? { ...ring, outer: SIDE / 2 } : ring, arc),
     colour: arc.colour,
     opacity: selected && arc !== selected ? DIMMED : 1,
   }));
@@ -78,7 +76,7 @@ export function DonutChart({
     maxDistance: THUMB_MARGIN,
     onActivate: point => {
       const inner = ring.inner - THUMB_MARGIN;
-      const hit = arcAt(arcs, { centre, inner, outer: side }, point);
+      const hit = arcAt(arcs, { centre, inner, outer: SIDE }, point);
       onSelect?.(hit && hit !== selected ? hit.id : null);
     },
   });
@@ -90,15 +88,15 @@ export function DonutChart({
         aria-label={label}
         testID={testID}
         collapsable={false}
-        style={[styles.chart, { width: side, height: side }]}
+        style={styles.chart}
       >
-        <Drawing shapes={shapes} width={side} height={side} />
+        <Drawing shapes={shapes} width={SIDE} height={SIDE} />
         <View style={[styles.centre, { width: ring.inner * 1.7 }]}>
           {children}
         </View>
         {arcs.map(arc => {
           const middle = (arc.start + arc.end) / 2;
-          const { x, y } = pointOn(centre, outer - thickness / 2, middle);
+          const { x, y } = pointOn(centre, outer - THICKNESS / 2, middle);
           return (
             <View
               key={arc.id}
@@ -120,6 +118,8 @@ export function DonutChart({
 
 const styles = StyleSheet.create({
   chart: {
+    width: SIDE,
+    height: SIDE,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colours, radius, space, swatches, TOUCH_TARGET } from '../../theme';
+import { radius, swatches } from '../../theme';
 import { Icon } from '../ui/Icon';
-import { Touchable } from '../ui/Touchable';
-import { Field, type FieldProps } from './Field';
+import { ChoiceGrid } from './ChoiceGrid';
 
-interface ColourFieldProps extends FieldProps {
+interface ColourFieldProps {
   /** `#RRGGBB`. */
   value: string;
   onChange: (colour: string) => void;
@@ -17,58 +16,34 @@ const NAMES = Object.keys(swatches) as (keyof typeof swatches)[];
 export function ColourField({
   value,
   onChange,
-  ...field
 }: ColourFieldProps): ReactElement {
   const { t } = useTranslation();
+  const chosen = value.toUpperCase();
   return (
-    <Field {...field}>
-      <View
-        role="radiogroup"
-        aria-label={field.label}
-        testID={field.testID}
-        style={styles.grid}
-      >
-        {NAMES.map(name => {
-          const chosen = swatches[name] === value.toUpperCase();
-          return (
-            <Touchable
-              key={name}
-              role="radio"
-              aria-checked={chosen}
-              label={t(`common.colours.${name}`)}
-              testID={`colour-${name}`}
-              onPress={() => onChange(swatches[name])}
-              style={styles.cell}
-            >
-              <View style={[styles.ring, chosen && styles.chosen]}>
-                <View
-                  style={[styles.swatch, { backgroundColor: swatches[name] }]}
-                >
-                  {chosen && <Icon name="checkmark" colour="onAccent" />}
-                </View>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
-    </Field>
+    <ChoiceGrid
+      label={t('common.colour')}
+      choices={NAMES.map(name => ({
+        id: swatches[name],
+        label: t(`common.colours.${name}`),
+        picture: (
+          <View style={[styles.swatch, { backgroundColor: swatches[name] }]}>
+            {swatches[name] === chosen && (
+              <Icon name="checkmark" colour="onAccent" />
+            )}
+          </View>
+        ),
+        testID: `colour-${name}`,
+      }))}
+      value={chosen}
+      onChange={onChange}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs },
-  cell: { width: '16.6%', alignItems: 'center' },
-  ring: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    padding: 2,
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: radius.round,
-  },
-  chosen: { borderColor: colours.text },
   swatch: {
-    flex: 1,
+    width: 40,
+    height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

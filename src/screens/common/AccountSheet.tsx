@@ -22,25 +22,24 @@ import { FormAmount, FormText } from './formFields';
 import { FormSheet } from './FormSheet';
 import { nextColour } from './nextColour';
 import { useFieldRules } from './useFieldRules';
-import { useFormSave } from './useFormSave';
+import { type RecordSheetProps, useRecordSave } from './useRecordSave';
 
-interface AccountSheetProps {
+interface AccountSheetProps extends RecordSheetProps<Account> {
   /** The account to edit; a new one without it. */
   account?: Account;
-  onSaved?: (account: Account) => void;
-  onClose: () => void;
 }
 
 const EDITED = { shouldDirty: true };
 
 export function AccountSheet({
   account,
-  onSaved,
-  onClose,
+  ...sheet
 }: AccountSheetProps): ReactElement {
   const { t } = useTranslation();
   const ledger = useLedger();
-  const saving = useFormSave();
+  const { saving, saveRecord } = useRecordSave(sheet, saved => ({
+    add: { accounts: [saved] },
+  }));
   const { readAmount, writeAmount } = useFieldRules();
   const [original] = useState<Account>(
     () =>
@@ -69,16 +68,14 @@ export function AccountSheet({
   const { type, currency, colour, owed } = watch();
   const currencyFixed = isAccountInUse(ledger, original.id);
 
-  const submit = handleSubmit(async values => {
+  const submit = handleSubmit(values => {
     const opening = readAmount(values.opening, currency);
-    const saved = accountSchema.parse({
-      ...values,
-      openingBalanceMinor: isLiability(type) || owed ? 0 - opening : opening,
-    });
-    if (await saving.save({ add: { accounts: [saved] } })) {
-      onClose();
-      onSaved?.(saved);
-    }
+    return saveRecord(
+      accountSchema.parse({
+        ...values,
+        openingBalanceMinor: isLiability(type) || owed ? 0 - opening : opening,
+      }),
+    );
   });
 
   return (
@@ -87,7 +84,7 @@ export function AccountSheet({
       saving={saving}
       isDirty={formState.isDirty}
       onSave={submit}
-      onClose={onClose}
+      onClose={sheet.onClose}
     >
       <FormText
         control={control}
@@ -140,7 +137,6 @@ export function AccountSheet({
         />
       )}
       <ColourField
-        label={t('common.colour')}
         value={colour}
         onChange={value => setValue('colour', value, EDITED)}
       />

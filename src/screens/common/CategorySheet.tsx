@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ColourField } from '../../components/forms/ColourField';
+import { IconField } from '../../components/forms/IconField';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import {
   type Category,
@@ -13,16 +14,13 @@ import { useLedgerPart } from '../../state/LedgerProvider';
 import { newId } from '../../state/stamps';
 import { FormText } from './formFields';
 import { FormSheet } from './FormSheet';
-import { IconField } from './IconField';
 import { nextColour } from './nextColour';
-import { useFormSave } from './useFormSave';
+import { type RecordSheetProps, useRecordSave } from './useRecordSave';
 
-interface CategorySheetProps {
+interface CategorySheetProps extends RecordSheetProps<Category> {
   kind: CategoryKind;
   /** The category to edit; a new one without it. */
   category?: Category;
-  onSaved?: (category: Category) => void;
-  onClose: () => void;
 }
 
 const EDITED = { shouldDirty: true };
@@ -30,12 +28,13 @@ const EDITED = { shouldDirty: true };
 export function CategorySheet({
   kind,
   category,
-  onSaved,
-  onClose,
+  ...sheet
 }: CategorySheetProps): ReactElement {
   const { t } = useTranslation();
   const categories = useLedgerPart(ledger => ledger.categories);
-  const saving = useFormSave();
+  const { saving, saveRecord } = useRecordSave(sheet, saved => ({
+    add: { categories: [saved] },
+  }));
   const [defaultValues] = useState<Category>(
     () =>
       category ?? {
@@ -52,13 +51,9 @@ export function CategorySheet({
   });
   const { icon, colour, archived } = watch();
 
-  const submit = handleSubmit(async values => {
-    const saved = categorySchema.parse(values);
-    if (await saving.save({ add: { categories: [saved] } })) {
-      onClose();
-      onSaved?.(saved);
-    }
-  });
+  const submit = handleSubmit(values =>
+    saveRecord(categorySchema.parse(values)),
+  );
 
   return (
     <FormSheet
@@ -66,7 +61,7 @@ export function CategorySheet({
       saving={saving}
       isDirty={formState.isDirty}
       onSave={submit}
-      onClose={onClose}
+      onClose={sheet.onClose}
     >
       <FormText
         control={control}
@@ -87,7 +82,6 @@ export function CategorySheet({
         />
       )}
       <ColourField
-        label={t('common.colour')}
         value={colour}
         onChange={value => setValue('colour', value, EDITED)}
       />

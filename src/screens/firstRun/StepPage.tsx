@@ -1,12 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { AppText } from '../../components/ui/AppText';
+import { BarePage } from '../../components/ui/BarePage';
 import { Button } from '../../components/ui/Button';
-import { IconBadge } from '../../components/ui/IconBadge';
+import { Intro } from '../../components/ui/Intro';
 import { Stack } from '../../components/ui/Stack';
-import { column, space } from '../../theme';
 
 interface StepPageProps {
   icon: string;
@@ -19,32 +16,17 @@ interface StepPageProps {
 }
 
 export function StepPage({
-  icon,
-  title,
-  message,
   onNext,
   alternative,
   children,
+  ...intro
 }: StepPageProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <SafeAreaView style={styles.page}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <View style={styles.middle}>
-          <Stack align="center" gap="lg">
-            <IconBadge icon={icon} colour="accent" size={96} />
-            <AppText variant="title" role="heading" align="center">
-              {title}
-            </AppText>
-            <AppText colour="muted" align="center">
-              {message}
-            </AppText>
-          </Stack>
-          {children}
-        </View>
+    <BarePage>
+      <Intro {...intro} />
+      <Stack gap="xxl">
+        {children}
         <Stack gap="sm">
           <Button
             label={t('common.continue')}
@@ -53,13 +35,7 @@ export function StepPage({
           />
           {alternative}
         </Stack>
-      </ScrollView>
-    </SafeAreaView>
+      </Stack>
+    </BarePage>
   );
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-  content: { ...column, flexGrow: 1, gap: space.xxl, padding: space.xxl },
-  middle: { flexGrow: 1, justifyContent: 'center', gap: space.section },
-});

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BarePage } from '../../components/ui/BarePage';
 import { Button } from '../../components/ui/Button';
+import { Intro } from '../../components/ui/Intro';
 import { appLock } from '../../state/lock/appLock';
-import { BarePage } from './components/BarePage';
-import { Intro } from './components/Intro';
 import { NewPin } from './components/NewPin';
 import { NewRecoveryCode } from './components/NewRecoveryCode';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { BarePage } from '../../components/ui/BarePage';
 import { CoveredContext } from '../../components/ui/CoveredContext';
 import { useLock } from '../../state/lock/appLock';
-import { BarePage } from './components/BarePage';
 import { Concealed } from './components/Concealed';
 import { LockLayer } from './components/LockLayer';
 import { NewRecoveryCode } from './components/NewRecoveryCode';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BarePage } from '../../components/ui/BarePage';
 import { Button } from '../../components/ui/Button';
 import { PushedScreen } from '../../components/ui/PushedScreen';
 import { appLock, useLock } from '../../state/lock/appLock';
-import { BarePage } from './components/BarePage';
 import { LockLayer } from './components/LockLayer';
 import { NewPin } from './components/NewPin';
 import { PresentPin } from './components/PresentPin';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BarePage } from '../../components/ui/BarePage';
 import { Button } from '../../components/ui/Button';
+import { Intro } from '../../components/ui/Intro';
 import { appLock } from '../../state/lock/appLock';
 import { ResetAppButton } from '../reset/ResetAppButton';
-import { BarePage } from './components/BarePage';
-import { Intro } from './components/Intro';
 import { LockLayer } from './components/LockLayer';
 
 export function UnreadableLockScreen(): ReactElement {

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
+import { Intro } from '../../../components/ui/Intro';
 import { Notice } from '../../../components/ui/Notice';
 import { space } from '../../../theme';
-import { Intro } from './Intro';
 
 interface NewRecoveryCodeProps {
   code: string;

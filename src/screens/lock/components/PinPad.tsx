@@ -8,12 +8,12 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { CoveredContext } from '../../../components/ui/CoveredContext';
+import { Intro } from '../../../components/ui/Intro';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { isPin, LONGEST_PIN } from '../../../state/lock/pin';
 import { space, typography } from '../../../theme';
 import { useTypedKeys } from '../hooks/useTypedKeys';
 import { Countdown } from './Countdown';
-import { Intro } from './Intro';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
 

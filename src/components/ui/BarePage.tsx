@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ScreenBody } from '../../../components/ui/ScreenBody';
-import { space } from '../../../theme';
+import { space } from '../../theme';
+import { ScreenBody } from './ScreenBody';
 
 /** A screen without a header. */
 export function BarePage({ children }: { children: ReactNode }): ReactElement {

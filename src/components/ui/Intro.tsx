@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from '../../../components/ui/AppText';
-import type { IconName } from '../../../components/ui/Icon';
-import { IconBadge } from '../../../components/ui/IconBadge';
-import { type Colour, space } from '../../../theme';
+import { type Colour, space } from '../../theme';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 
 /** Below this height, a header and the keys leave less room. */
 const FULL_HEIGHT = 760;
@@ -16,7 +16,7 @@ interface IntroProps {
   children?: ReactNode;
 }
 
-/** The centred top of a lock page. It takes the room that the page's controls leave. */
+/** The centred top of a `BarePage`. It takes the room that the page's controls leave. */
 export function Intro({
   icon,
   colour,
