@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { niceTicks, shortAmount } from './chartGeometryAxis';
 
-const SUFFIXES = ['k', 'M', 'B'];
+const SUFFIXES = 'k|M|B';
 
 it.each([
   [0, 0, [0]],
@@ -47,4 +47,9 @@ it.each([
   [10 ** 13, 'JPY', 'en', '10000B'],
 ])('shortens %d %s in %s to %s', (minor, currency, locale, text) => {
   expect(shortAmount(minor, currency, locale, SUFFIXES)).toBe(text);
+});
+
+it('counts in ten thousands in Japanese', () => {
+  const short = (yen: number) => shortAmount(yen, 'JPY', 'ja-JP', '万|億|兆');
+  expect([5000, 125_000, 2e8].map(short)).toEqual(['5000', '12.5万', '2億']);
 });

@@ -23,23 +23,26 @@ export function niceTicks(min: number, max: number, steps = 5): number[] {
 
 /**
  * A round amount in few characters and without rounding it: 120000 cents is "1.2k".
- * `suffixes` are for thousands, millions and so on; Hermes has no compact notation.
+ * `units` is like "k|M|B"; Hermes has no compact notation.
  */
 export function shortAmount(
   minor: number,
   currency: string,
   locale: string,
-  suffixes: readonly string[],
+  units: string,
 ): string {
+  const suffixes = units.split('|');
+  // Japanese names each fourth power of ten.
+  const group = locale.startsWith('ja') ? 4 : 3;
   const decimals = decimalsOf(currency);
   const wholeDigits = String(Math.abs(minor)).length - decimals;
-  const thousands = Math.min(
-    Math.max(Math.floor((wholeDigits - 1) / 3), 0),
+  const groups = Math.min(
+    Math.max(Math.floor((wholeDigits - 1) / group), 0),
     suffixes.length,
   );
-  const digits = toDecimalText(minor, decimals + 3 * thousands, '.')
+  const digits = toDecimalText(minor, decimals + group * groups, '.')
     .replace(/(\.\d*?)0+$/, '$1')
     .replace(/\.$/, '')
     .replace('.', decimalMarkOf(locale));
-  return digits + (suffixes[thousands - 1] ?? '');
+  return digits + (suffixes[groups - 1] ?? '');
 }

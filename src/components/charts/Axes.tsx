@@ -1,24 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shortAmount } from '../../formats/chartGeometryAxis';
 import { space, typography } from '../../theme';
 import { useFormats } from '../format/useFormats';
 import { AppText } from '../ui/AppText';
+import { widthInEms } from '../ui/fittedFontSize';
+import { useTextScale } from '../ui/useTextScale';
 import { labelledSteps, type Scale, type Step } from './plotLayout';
 
 // Larger axis text would leave no room for the chart; the readout scales in full.
 const MAX_TEXT_SCALE = 1.3;
-const CHARACTER_WIDTH = 6.8;
+
 const LINE = typography.caption.lineHeight * MAX_TEXT_SCALE;
 const LABEL_BOX = 120;
 
 export const STEP_AXIS_HEIGHT = Math.ceil(LINE);
 
 function useWidest(labels: readonly string[]): number {
-  const textScale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
-  const characters = Math.max(1, ...labels.map(label => label.length));
-  return Math.ceil(characters * CHARACTER_WIDTH * textScale);
+  const textScale = useTextScale(MAX_TEXT_SCALE);
+  const size = typography.caption.fontSize * textScale;
+  return Math.ceil(Math.max(1, ...labels.map(widthInEms)) * size);
 }
 
 export interface ValueAxis {
@@ -33,13 +35,9 @@ export function useValueAxis(
 ): ValueAxis {
   const { t } = useTranslation();
   const { locale } = useFormats();
-  const suffixes = [
-    t('charts.thousands'),
-    t('charts.millions'),
-    t('charts.billions'),
-  ];
+
   const labels = ticks.map(tick =>
-    shortAmount(tick, currency, locale, suffixes),
+    shortAmount(tick, currency, locale, t('charts.shortUnits')),
   );
   return { ticks, labels, width: useWidest(labels) + space.sm };
 }

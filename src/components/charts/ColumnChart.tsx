@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { niceTicks } from '../../formats/chartGeometryAxis';
 import { sum } from '../../ledger/money';
 import { useFormats } from '../format/useFormats';
-import { Stack } from '../ui/Stack';
 import { type Column, type ColumnData, columnShapes } from './columnShapes';
-import { Legend, type LegendItem, legendOf } from './Legend';
+import { type LegendItem, legendOf } from './Legend';
 import { type ChartProps, Plot } from './Plot';
 
 interface ColumnChartProps extends ChartProps, ColumnData {
@@ -57,19 +56,17 @@ export function ColumnChart(props: ColumnChartProps): ReactElement {
   }
 
   return (
-    <Stack>
-      <Plot
-        {...props}
-        readings={columns.map(column => ({
-          ...column,
-          figures: figuresOf(column),
-        }))}
-        ticks={niceTicks(0, highest)}
-        draw={(scale, touched) =>
-          columnShapes(props, scale, touched < 0 ? selected : touched)
-        }
-      />
-      {legend.length > 0 && <Legend items={legend} />}
-    </Stack>
+    <Plot
+      {...props}
+      readings={columns.map(column => ({
+        ...column,
+        figures: figuresOf(column),
+      }))}
+      ticks={niceTicks(0, highest)}
+      draw={(scale, touched) =>
+        columnShapes(props, scale, touched < 0 ? selected : touched)
+      }
+      legend={legend}
+    />
   );
 }

@@ -8,6 +8,7 @@ import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
 import { firstWeekdayOf, heatLevel, weeksOf } from './heatLayout';
+import { ReadingList } from './ReadingList';
 
 interface HeatDay {
   day: Day;
@@ -45,6 +46,17 @@ export function HeatMap({
   const values = days.map(({ value }) => value);
   const fills = [colours.raised, ...STRENGTHS.map(part => tint(colour, part))];
 
+  const readings = days.map(({ day, value }) => ({
+    id: day,
+    title: formats.dayLong(day),
+    figures: [
+      {
+        label: t('common.total'),
+        colour,
+        value: formats.money(value, currency),
+      },
+    ],
+  }));
   const straddles = new Set(days.map(({ day }) => monthOf(day))).size > 1;
 
   function cell({ day, value }: HeatDay): ReactElement {
@@ -107,8 +119,9 @@ export function HeatMap({
           )}
         </View>
       ))}
-      <View aria-hidden style={styles.key}>
-        <Row gap="xs">
+      <Row wrap justify="space-between" style={styles.foot}>
+        <ReadingList {...{ label, readings, onPress, testID }} />
+        <Row aria-hidden gap="xs">
           <AppText variant="caption" colour="muted">
             {t('charts.less')}
           </AppText>
@@ -122,14 +135,14 @@ export function HeatMap({
             {t('charts.more')}
           </AppText>
         </Row>
-      </View>
+      </Row>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'row' },
-  // Seven full targets do not fit the card of a narrow phone.
+  // Seven full targets do not fit the card of a narrow phone; the list has them.
   cell: { flex: 1, minWidth: 0, padding: 2 },
   day: {
     flexGrow: 1,
@@ -140,6 +153,6 @@ const styles = StyleSheet.create({
   },
   ahead: { borderWidth: 1, borderColor: colours.raised },
   today: { borderWidth: 2, borderColor: colours.text },
-  key: { alignItems: 'flex-end', marginTop: space.sm },
+  foot: { marginTop: space.md },
   swatch: { width: 14, height: 14, borderRadius: space.xs },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Colour, colourValue, radius, space } from '../../theme';
 import { AppText } from '../ui/AppText';
+import { useTextScale } from '../ui/useTextScale';
 
 export interface Series {
   label: string;
@@ -46,15 +47,16 @@ export function LegendEntry({
 
 interface LegendProps {
   items: readonly LegendItem[];
-  /** Two even columns, which line the values up. */
+  /** Two even columns, which line the values up. Large text gets one. */
   grid?: boolean;
 }
 
 export function Legend({ items, grid }: LegendProps): ReactElement {
+  const column = useTextScale() > 1.2 ? styles.whole : styles.half;
   return (
     <View style={[styles.legend, grid && styles.grid]}>
       {items.map((item, index) => (
-        <View key={index} style={grid ? styles.half : styles.natural}>
+        <View key={index} style={grid ? column : styles.natural}>
           <LegendEntry {...item} />
         </View>
       ))}
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
   },
   grid: { justifyContent: 'space-between' },
   half: { width: '46%' },
+  whole: { width: '100%' },
   natural: { maxWidth: '100%' },
   entry: {
     flexDirection: 'row',

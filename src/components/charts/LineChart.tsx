@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { niceTicks } from '../../formats/chartGeometryAxis';
 import { useFormats } from '../format/useFormats';
-import { Stack } from '../ui/Stack';
-import { Legend, legendOf } from './Legend';
+import { legendOf } from './Legend';
 import { type LineData, lineShapes } from './lineShapes';
 import { type ChartProps, Plot } from './Plot';
 
@@ -29,14 +28,12 @@ export function LineChart(props: LineChartProps): ReactElement {
   }));
 
   return (
-    <Stack>
-      <Plot
-        {...props}
-        readings={readings}
-        ticks={niceTicks(Math.min(...spanned), Math.max(...spanned))}
-        draw={(scale, touched) => lineShapes(props, scale, touched)}
-      />
-      {series.length > 1 && <Legend items={legendOf(series)} />}
-    </Stack>
+    <Plot
+      {...props}
+      readings={readings}
+      ticks={niceTicks(Math.min(...spanned), Math.max(...spanned))}
+      draw={(scale, touched) => lineShapes(props, scale, touched)}
+      legend={series.length > 1 ? legendOf(series) : []}
+    />
   );
 }

@@ -1,18 +1,21 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { linePath } from '../../formats/chartGeometry';
-import { radius, tint } from '../../theme';
+import { radius, tint, TOUCH_TARGET } from '../../theme';
+import { Stack } from '../ui/Stack';
 import { Axes, STEP_AXIS_HEIGHT, useValueAxis } from './Axes';
 import { Drawing } from './Drawing';
+import { Legend, type LegendItem } from './Legend';
 import {
   PLOT_MARGIN,
-  type Reading,
   type Scale,
   scaleOf,
+  type Step,
   stepAt,
 } from './plotLayout';
+import { type Reading, useSpokenReading } from './reading';
+import { ReadingList } from './ReadingList';
 import { Readout } from './Readout';
 import type { Shape } from './shapes';
 
@@ -26,8 +29,9 @@ export interface ChartProps {
 }
 
 interface PlotProps extends ChartProps {
-  readings: readonly Reading[];
+  readings: readonly (Step & Reading)[];
   ticks: readonly number[];
+  legend: readonly LegendItem[];
   /** `touched` is the index of the step whose figures show, or -1. */
   draw: (scale: Scale, touched: number) => Shape[];
   /** Takes the place of showing a step's figures on a tap. */
@@ -45,18 +49,19 @@ function gridOf(ticks: readonly number[], { width, y }: Scale): Shape[] {
   }));
 }
 
-/** The frame of column and line charts: axes, grid, and figures on touch. */
+/** The frame of column and line charts: axes, grid, legend, and figures on touch. */
 export function Plot({
   label,
   currency,
   height = 180,
   readings,
   ticks,
+  legend,
   draw,
   onPress,
   testID,
 }: PlotProps): ReactElement {
-  const { t } = useTranslation();
+  const spoken = useSpokenReading();
   const [fullWidth, setFullWidth] = useState(0);
   const [touchedId, setTouchedId] = useState<string>();
   const wasDragged = useRef(false);
@@ -90,59 +95,61 @@ export function Plot({
     onPress?.(id);
   }
 
-  function spoken({ title, figures }: Reading): string {
-    const parts = figures.map(figure =>
-      t('charts.figure', { label: figure.label, value: figure.value }),
-    );
-    return [title, ...parts].join('; ');
-  }
-
   return (
-    <View
-      role="group"
-      aria-label={label}
-      testID={testID}
-      style={[styles.plot, { height: height + STEP_AXIS_HEIGHT }]}
-      // A screen under another one measures zero.
-      onLayout={({ nativeEvent }) =>
-        setFullWidth(nativeEvent.layout.width || fullWidth)
-      }
-    >
-      {width > 0 && <Axes axis={axis} steps={readings} scale={scale} />}
-      <GestureDetector gesture={drag} touchAction="pan-y">
-        <View
-          collapsable={false}
-          style={[styles.bands, { marginLeft: axis.width }]}
-        >
-          {width > 0 && (
-            <Drawing
-              shapes={[...gridOf(ticks, scale), ...draw(scale, touched)]}
-              width={width}
-              height={height}
-            />
-          )}
-          {readings.map(reading => (
-            <Pressable
-              key={reading.id}
-              role="button"
-              aria-label={spoken(reading)}
-              testID={`${testID}-${reading.id}`}
-              onPress={() => press(reading.id)}
-              style={({ pressed }) => [styles.band, pressed && styles.pressed]}
-            />
-          ))}
-        </View>
-      </GestureDetector>
-      {shown && (
-        <Readout
-          reading={shown}
-          index={touched}
-          scale={scale}
-          axisWidth={axis.width}
-          testID={`${testID}-readout`}
-        />
+    <Stack>
+      <View
+        role="group"
+        aria-label={label}
+        testID={testID}
+        style={[styles.plot, { height: height + STEP_AXIS_HEIGHT }]}
+        // A screen under another one measures zero.
+        onLayout={({ nativeEvent }) =>
+          setFullWidth(nativeEvent.layout.width || fullWidth)
+        }
+      >
+        {width > 0 && <Axes axis={axis} steps={readings} scale={scale} />}
+        <GestureDetector gesture={drag} touchAction="pan-y">
+          <View
+            collapsable={false}
+            style={[styles.bands, { marginLeft: axis.width }]}
+          >
+            {width > 0 && (
+              <Drawing
+                shapes={[...gridOf(ticks, scale), ...draw(scale, touched)]}
+                width={width}
+                height={height}
+              />
+            )}
+            {readings.map(reading => (
+              <Pressable
+                key={reading.id}
+                role="button"
+                aria-label={spoken(reading)}
+                testID={`${testID}-${reading.id}`}
+                onPress={() => press(reading.id)}
+                style={({ pressed }) => [
+                  styles.band,
+                  pressed && styles.pressed,
+                ]}
+              />
+            ))}
+          </View>
+        </GestureDetector>
+        {shown && (
+          <Readout
+            reading={shown}
+            index={touched}
+            scale={scale}
+            axisWidth={axis.width}
+            testID={`${testID}-readout`}
+          />
+        )}
+      </View>
+      {legend.length > 0 && <Legend items={legend} />}
+      {width > 0 && scale.band < TOUCH_TARGET && (
+        <ReadingList {...{ label, readings, onPress, testID }} />
       )}
-    </View>
+    </Stack>
   );
 }
 

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { colours, radius, space } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { LegendEntry } from './Legend';
-import type { Reading, Scale } from './plotLayout';
+import type { Scale } from './plotLayout';
+import type { Reading } from './reading';
 
 interface ReadoutProps {
   reading: Reading;

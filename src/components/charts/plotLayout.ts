@@ -1,5 +1,3 @@
-import type { LegendItem } from './Legend';
-
 /** One place along a chart's horizontal axis. */
 export interface Step {
   id: string;
@@ -7,11 +5,6 @@ export interface Step {
   label: string;
   /** On touch and for a screen reader: "January 2027". */
   title: string;
-}
-
-/** A step with its figures as text. */
-export interface Reading extends Step {
-  figures: LegendItem[];
 }
 
 /** Where things lie on the canvas. */

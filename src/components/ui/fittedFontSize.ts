@@ -10,19 +10,22 @@ const CHARACTER_WIDTHS: [RegExp, number][] = [
 ];
 const WIDEST = 1.05;
 
-/**
- * The size, as drawn, at which `text` fills one line of `width` at most.
- * Estimated, because browsers have no `adjustsFontSizeToFit`.
- */
-export function fittedFontSize(
-  text: string,
-  width: number,
-  fullSize: number,
-): number {
+/** Estimated, because browsers have no `adjustsFontSizeToFit`. */
+export function widthInEms(text: string): number {
   let ems = 0;
   for (const character of text) {
     ems +=
       CHARACTER_WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? WIDEST;
   }
+  return ems;
+}
+
+/** The size, as drawn, at which `text` fills one line of `width` at most. */
+export function fittedFontSize(
+  text: string,
+  width: number,
+  fullSize: number,
+): number {
+  const ems = widthInEms(text);
   return Math.min(fullSize, Math.max(SMALLEST_SIZE, Math.floor(width / ems)));
 }

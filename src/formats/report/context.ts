@@ -74,9 +74,7 @@ type PdfWord =
   | 'summary';
 
 export type Word =
-  | `common.${CommonWord}`
-  | `pdf.${PdfWord}`
-  | `charts.${'thousands' | 'millions' | 'billions'}`;
+  `common.${CommonWord}` | `pdf.${PdfWord}` | 'charts.shortUnits';
 
 /** All that a report is made from. */
 export interface Report {

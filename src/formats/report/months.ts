@@ -35,11 +35,6 @@ function chart(
   { t, formats, ledger }: Report,
   months: readonly (Totals & { month: Month })[],
 ): Html {
-  const suffixes = [
-    t('charts.thousands'),
-    t('charts.millions'),
-    t('charts.billions'),
-  ];
   const yearOf = (month: Month): string =>
     months.length > MONTHS_IN_YEAR ? ` ’${month.slice(2, 4)}` : '';
   const key = [
@@ -57,7 +52,7 @@ function chart(
         minor,
         ledger.settings.baseCurrency,
         formats.locale,
-        suffixes,
+        t('charts.shortUnits'),
       ),
   );
   return markup`<div class="whole"><div class="key">${key}</div>${bars}</div>`;

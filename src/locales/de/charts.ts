@@ -3,7 +3,6 @@ export const charts = {
   notDrawn: 'Das Diagramm konnte nicht gezeichnet werden. Lade die Seite neu.',
   less: 'Weniger',
   more: 'Mehr',
-  thousands: '\u00a0Tsd.',
-  millions: '\u00a0Mio.',
-  billions: '\u00a0Mrd.',
+  shortUnits: '\u00a0Tsd.|\u00a0Mio.|\u00a0Mrd.',
+  asList: 'Als Liste',
 };

@@ -4,7 +4,6 @@ export const charts = {
   less: 'Less',
   more: 'More',
   // These follow a number on an axis, as in 1.2k.
-  thousands: 'k',
-  millions: 'M',
-  billions: 'B',
+  shortUnits: 'k|M|B',
+  asList: 'Show as list',
 };

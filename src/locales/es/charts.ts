@@ -4,7 +4,6 @@ export const charts = {
     'No se pudo dibujar el gráfico. Recarga la página para reintentarlo.',
   less: 'Menos',
   more: 'Más',
-  thousands: 'k',
-  millions: 'M',
-  billions: 'mil M',
+  shortUnits: 'k|M|\u00a0mil\u00a0M',
+  asList: 'Ver como lista',
 };

@@ -3,7 +3,6 @@ export const charts = {
   notDrawn: 'Impossible d’afficher le graphique. Rechargez la page.',
   less: 'Moins',
   more: 'Plus',
-  thousands: 'k',
-  millions: 'M',
-  billions: 'Md',
+  shortUnits: 'k|M|Md',
+  asList: 'Voir en liste',
 };

@@ -3,7 +3,6 @@ export const charts = {
   notDrawn: 'グラフを表示できませんでした。ページを再読み込みしてください。',
   less: '少',
   more: '多',
-  thousands: 'k',
-  millions: 'M',
-  billions: 'B',
+  shortUnits: '万|億|兆',
+  asList: '一覧で見る',
 };

@@ -4,7 +4,6 @@ export const charts = {
     'Não foi possível exibir o gráfico. Recarregue a página para tentar de novo.',
   less: 'Menos',
   more: 'Mais',
-  thousands: 'mil',
-  millions: 'mi',
-  billions: 'bi',
+  shortUnits: '\u00a0mil|\u00a0mi|\u00a0bi',
+  asList: 'Ver como lista',
 };
