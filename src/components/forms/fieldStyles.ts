@@ -6,6 +6,7 @@ import {
   space,
   typography,
 } from '../../theme';
+import { MAX_TEXT_SCALE } from '../ui/useTextScale';
 
 /** The box around a control. */
 export function boxStyle(
@@ -25,7 +26,7 @@ export const inputLook = {
   cursorColor: colours.accent,
   selectionHandleColor: colours.accent,
   keyboardAppearance: 'dark',
-  maxFontSizeMultiplier: 2,
+  maxFontSizeMultiplier: MAX_TEXT_SCALE,
 } as const;
 
 export const fieldStyles = StyleSheet.create({

@@ -6,6 +6,7 @@ import {
   type TextVariant,
   typography,
 } from '../../theme';
+import { MAX_TEXT_SCALE } from './useTextScale';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,7 +24,7 @@ export function AppText({
   const look = { color: colourValue(colour), textAlign: align };
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...text}
       style={[typography[variant], look, style]}
     />

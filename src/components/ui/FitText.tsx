@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { typography } from '../../theme';
 import { AppText, type AppTextProps } from './AppText';
 import { fittedFontSize } from './fittedFontSize';
+import { useTextScale } from './useTextScale';
 
 interface FitTextProps extends Omit<AppTextProps, 'children'> {
   children: string;
@@ -15,7 +16,7 @@ export function FitText({
   ...text
 }: FitTextProps): ReactElement {
   const [width, setWidth] = useState(Infinity);
-  const scale = Math.min(useWindowDimensions().fontScale, 2);
+  const scale = useTextScale();
   const fullSize = typography[variant].fontSize * scale;
   const fontSize = fittedFontSize(text.children, width, fullSize) / scale;
   return (

@@ -47,7 +47,12 @@ export function Notice({
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map(action => (
-              <TextLink key={action.label} {...action} colour={colour} />
+              <TextLink
+                key={action.label}
+                {...action}
+                colour={colour}
+                side="start"
+              />
             ))}
           </View>
         )}

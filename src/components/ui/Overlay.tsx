@@ -15,6 +15,7 @@ import {
 import { colours } from '../../theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { CoveredContext } from './CoveredContext';
+import { createTopmost } from './createTopmost';
 import { TopWindow } from './TopWindow';
 
 interface OverlayProps {
@@ -34,12 +35,15 @@ export function Overlay({
   return visible && !covered ? <ModalWindow {...window} /> : null;
 }
 
+const useIsTopWindow = createTopmost();
+
 function ModalWindow({
   label,
   onClose,
   style,
   children,
 }: Omit<OverlayProps, 'visible'>): ReactElement {
+  const isTop = useIsTopWindow();
   // A frame late: mounted together with the sheet that holds it, it would lie under that sheet.
   const [presented, setPresented] = useState(false);
   useEffect(() => {
@@ -49,7 +53,14 @@ function ModalWindow({
   }, []);
 
   return (
-    <TopWindow visible={presented} aria-label={label} onRequestClose={onClose}>
+    <TopWindow
+      visible={presented}
+      aria-label={label}
+      // A browser would still read out a sheet that lies under a question.
+      aria-hidden={!isTop}
+      testID="modal"
+      onRequestClose={onClose}
+    >
       <AboveKeyboard
         style={style}
         collapsable={false}

@@ -1,8 +1,8 @@
-import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
+import { type Cell, createCell } from './createCell';
+import { createTopmost } from './createTopmost';
 
-interface Slot<Content> {
-  get: () => Content | null;
-  set: (content: Content | null) => void;
+interface Slot<Content> extends Cell<Content | null> {
   /** The content for the host that mounted last, and null for the others. */
   useContent: () => Content | null;
 }
@@ -12,40 +12,13 @@ interface Slot<Content> {
  * outside it, so each sheet has a host, and the content moves to the top one.
  */
 export function createSlot<Content>(): Slot<Content> {
-  const listeners = new Set<() => void>();
-  let hosts: string[] = [];
-  let current: Content | null = null;
-
-  function notify(): void {
-    listeners.forEach(listener => listener());
-  }
-
-  function subscribe(listener: () => void): () => void {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  }
+  const cell = createCell<Content | null>(null);
+  const useIsTopHost = createTopmost();
 
   function useContent(): Content | null {
-    const host = useId();
-    useEffect(() => {
-      hosts = [host, ...hosts];
-      notify();
-      return () => {
-        hosts = hosts.filter(other => other !== host);
-        notify();
-      };
-    }, [host]);
-    return useSyncExternalStore(subscribe, () =>
-      hosts[0] === host ? current : null,
-    );
+    const content = useSyncExternalStore(cell.subscribe, cell.get);
+    return useIsTopHost() ? content : null;
   }
 
-  return {
-    get: () => current,
-    set: content => {
-      current = content;
-      notify();
-    },
-    useContent,
-  };
+  return { ...cell, useContent };
 }
