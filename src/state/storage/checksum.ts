@@ -1,10 +1,12 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import CRC32 from 'crc-32';
 
 /** A file that was read, but is not what was written. */
 export class DamagedFile extends Error {}
 
 export function checksumOf(text: string): number {
-  return CRC32.str(text);
+  // The same number as `CRC32.str` gives, several times sooner.
+  return CRC32.buf(utf8ToBytes(text));
 }
 
 export function verify(text: string, checksum: number): string {

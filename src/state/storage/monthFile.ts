@@ -42,6 +42,12 @@ interface MonthFile {
   rows: (TransactionRow | TransferRow)[];
 }
 
+const BEYOND_ASCII = /[\u0080-\uffff]/g;
+
+function escapeUnit(unit: string): string {
+  return `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+}
+
 export function encodeMonth(entries: MonthEntries): string {
   const indexes = new Map<string, TextIndex>();
   const at = (text: string | null): TextIndex => {
@@ -80,7 +86,8 @@ export function encodeMonth(entries: MonthEntries): string {
         ];
   });
   const file: MonthFile = { texts: [...indexes.keys()], rows };
-  return JSON.stringify(file);
+  // One wide character would double the memory of the whole text, and slow its reading.
+  return JSON.stringify(file).replace(BEYOND_ASCII, escapeUnit);
 }
 
 export function decodeMonth(json: string): MonthEntries {
