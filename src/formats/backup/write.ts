@@ -6,6 +6,7 @@ import { APP_MARK } from './document';
 import { photoNameOf } from './receipts';
 
 const BATCH = 500;
+const GAP = ',\n';
 
 /** Everything before the entries, with the object left open. */
 function openingOf(ledger: Ledger, exportedAt: string): string {
@@ -26,11 +27,14 @@ function openingOf(ledger: Ledger, exportedAt: string): string {
 
 function* listOf(name: string, entries: Entry[]): Steps<string[]> {
   const batches = yield* inBatches(entries, BATCH, batch =>
-    JSON.stringify(batch).slice(1, -1),
+    // `+` would keep both halves, and the engine would copy them all again at the write.
+    [GAP, JSON.stringify(batch).slice(1, -1)].join(''),
   );
   return [
     `,\n"${name}":[\n`,
-    ...batches.map((batch, index) => (index === 0 ? batch : `,\n${batch}`)),
+    ...batches.map((batch, index) =>
+      index === 0 ? batch.slice(GAP.length) : batch,
+    ),
     ']',
   ];
 }
