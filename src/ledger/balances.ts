@@ -36,17 +36,18 @@ export function balancesOnDays(
   );
   const pending = monthSummaries(ledger).reverse();
   return days.map(day => {
+    const month = monthOf(day);
+    const endsMonth = day === lastDayOf(month);
     for (
       let next = pending.at(-1);
-      next && lastDayOf(next[0]) <= day;
+      next && (next[0] < month || (next[0] === month && endsMonth));
       next = pending.at(-1)
     ) {
       addNet(running, next[1]);
       pending.pop();
     }
     const balances = new Map(running);
-    const month = monthOf(day);
-    if (day < lastDayOf(month)) {
+    if (!endsMonth) {
       addNet(
         balances,
         summarise(

@@ -32,12 +32,17 @@ export function monthOf(day: Day): Month {
   return day.slice(0, 7);
 }
 
+// Screens ask for the same few days again and again, and dayjs is slow on a phone.
+const laterDays = new Map<string, Day>();
+
 export function addToDay(
   day: Day,
   count: number,
   unit: 'day' | 'week' | 'month' | 'year' = 'day',
 ): Day {
-  return dayjs(noonOf(day)).add(count, unit).format(DAY_FORMAT);
+  return remember(laterDays, `${day} ${count} ${unit}`, () =>
+    dayjs(`${day}T12:00`).add(count, unit).format(DAY_FORMAT),
+  );
 }
 
 export function addMonths(month: Month, count: number): Month {

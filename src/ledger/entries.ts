@@ -1,5 +1,5 @@
 import { type DayRange, type Month, monthOf } from './calendar';
-import { memoise, remember } from './memo';
+import { remember } from './memo';
 import type { Transaction, Transfer } from './schema';
 import { compareText } from './text';
 
@@ -43,11 +43,16 @@ function firstIndexWhere(
   entries: MonthEntries,
   isPast: (entry: Entry) => boolean,
 ): number {
-  let [low, high] = [0, entries.length];
+  let low = 0;
+  let high = entries.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
     const entry = entries[middle];
-    [low, high] = entry && isPast(entry) ? [low, middle] : [middle + 1, high];
+    if (entry && isPast(entry)) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
   }
   return low;
 }
@@ -80,7 +85,21 @@ export interface MonthSummary {
   net: [accountId: string, minor: number][];
 }
 
-export const summarise = memoise((entries: MonthEntries): MonthSummary => {
+const summaries = new WeakMap<MonthEntries, MonthSummary>();
+
+export function summarise(entries: MonthEntries): MonthSummary {
+  return remember(summaries, entries, () => addUpMonth(entries));
+}
+
+/** Spares a month that is read from disk the pass that was made when it was written. */
+export function adoptSummary(
+  entries: MonthEntries,
+  summary: MonthSummary,
+): void {
+  summaries.set(entries, summary);
+}
+
+function addUpMonth(entries: MonthEntries): MonthSummary {
   const net = new Map<string, number>();
   let transfers = 0;
   let volume = 0;
@@ -103,4 +122,4 @@ export const summarise = memoise((entries: MonthEntries): MonthSummary => {
     volume,
     net: [...net],
   };
-});
+}

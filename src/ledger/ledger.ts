@@ -72,14 +72,16 @@ export type LedgerContents = Partial<
 /** Builds a ledger from records in any order, without checking them. */
 export function createLedger({
   entries = [],
+  settings = settingsSchema.parse({ language: 'en', baseCurrency: 'EUR' }),
+  device = deviceMemorySchema.parse({}),
   ...contents
 }: LedgerContents = {}): Ledger {
   const months = [...groupByMonth(entries)].map(
     ([month, list]) => [month, list.sort(compareEntries)] as const,
   );
   return {
-    settings: settingsSchema.parse({ language: 'en', baseCurrency: 'EUR' }),
-    device: deviceMemorySchema.parse({}),
+    settings,
+    device,
     accounts: [],
     categories: [],
     budgets: [],

@@ -1,4 +1,4 @@
-import type { DayRange } from './calendar';
+import { ALL_TIME, type DayRange } from './calendar';
 import { isTransfer, type MonthEntries, sliceByDate } from './entries';
 import {
   absentMonthsIn,
@@ -46,11 +46,13 @@ export interface Totals {
   expense: number;
   net: number;
   /** The categories that have transactions, largest first. */
-  categories: CategoryTotal[];
+  categories: readonly CategoryTotal[];
   /** The currencies that those were recorded in. */
-  currencies: string[];
+  currencies: readonly string[];
   gaps: Record<CategoryKind | 'net', Gaps>;
 }
+
+const noSums = (): Map<string, AccountSum> => new Map();
 
 class SumTable {
   private readonly byCategory = new Map<string, Map<string, AccountSum>>();
@@ -62,11 +64,7 @@ class SumTable {
     minor: number,
     count: number,
   ): void {
-    const byAccount = remember(
-      this.byCategory,
-      categoryId,
-      () => new Map<string, AccountSum>(),
-    );
+    const byAccount = remember(this.byCategory, categoryId, noSums);
     const cell = byAccount.get(accountId);
     if (cell) {
       cell.minor += minor;
@@ -101,6 +99,11 @@ function monthSums(entries: MonthEntries, range: DayRange): AccountSum[] {
   );
 }
 
+/** Adds up a whole month before anything asks for it. */
+export function prepareTotals(entries: MonthEntries): void {
+  monthSums(entries, ALL_TIME);
+}
+
 /** Transactions added up by category and account. Transfers never count. */
 export function accountSums(
   ledger: Ledger,
@@ -117,9 +120,12 @@ export function accountSums(
       }
     }
   }
-  return table.sums.map(cell => ({
-    ...cell,
-    currency: currencyOf(ledger, cell.accountId),
+  return table.sums.map(({ categoryId, accountId, minor, count }) => ({
+    categoryId,
+    accountId,
+    minor,
+    count,
+    currency: currencyOf(ledger, accountId),
   }));
 }
 
@@ -170,12 +176,15 @@ function addUp(
   };
 }
 
-/** Income, expense and each category's total, in the base currency. */
+const totalsByScope = memoise<Ledger, Map<string, Totals>>(() => new Map());
+
+/** Income, expense and each category's total, in the base currency. The parts of a screen share one result. */
 export function totalsOf(ledger: Ledger, scope: Scope): Totals {
-  return addUp(
-    ledger,
-    scope.range,
-    valueParts(ledger, accountSums(ledger, scope)),
+  const { range, accountIds = [] } = scope;
+  return remember(
+    totalsByScope(ledger),
+    JSON.stringify([range.from, range.to, accountIds]),
+    () => addUp(ledger, range, valueParts(ledger, accountSums(ledger, scope))),
   );
 }
 

@@ -1,5 +1,5 @@
 import { type DayRange, type Month, touchesMonth } from '../../ledger/calendar';
-import type { MonthEntries } from '../../ledger/entries';
+import { adoptSummary, type MonthEntries } from '../../ledger/entries';
 import {
   type AbsentMonth,
   absentMonthsIn,
@@ -8,12 +8,14 @@ import {
   TABLE_NAMES,
 } from '../../ledger/ledger';
 import type { Settings } from '../../ledger/schema';
+import { prepareTotals } from '../../ledger/totals';
 import type { FileStore } from '../../services/files/types';
 import { verify } from './checksum';
 import {
   decodeManifest,
   LEDGER_FOLDER,
   type Manifest,
+  type MonthPart,
   NewerStore,
   type Part,
   pathOf,
@@ -51,6 +53,17 @@ async function readPart(files: FileStore, part: Part): Promise<string> {
   return verify(await files.readText(pathOf(part.file)), part.checksum);
 }
 
+/** It is added up here, a slice at a time, so that no screen has to do years at once. */
+async function readMonth(
+  files: FileStore,
+  part: MonthPart,
+): Promise<MonthEntries> {
+  const entries = decodeMonth(await readPart(files, part));
+  adoptSummary(entries, part.summary);
+  prepareTotals(entries);
+  return entries;
+}
+
 /** The ledger with these of its absent months read in, or marked as unreadable. */
 async function readMonths(
   files: FileStore,
@@ -68,7 +81,7 @@ async function readMonths(
     await Promise.all(
       parts.splice(0, MONTHS_PER_SLICE).map(async ([month, part]) => {
         try {
-          months[month] = decodeMonth(await readPart(files, part));
+          months[month] = await readMonth(files, part);
           delete absentMonths[month];
         } catch {
           absentMonths[month] = { reason: 'unreadable', summary: part.summary };
