@@ -6,31 +6,9 @@ import {
   startEmpty,
   startWithHousehold,
 } from './support/flows';
-
-const PIN = '2580';
+import { choosePin, enterPin, noteCode, PIN } from './support/pins';
 
 const lockScreen = (page: Page) => page.getByTestId('lock-screen');
-
-async function enterPin(page: Page, pin: string) {
-  for (const digit of pin) {
-    await shown(page, `pin-key-${digit}`).click();
-  }
-  await shown(page, 'pin-submit').click();
-}
-
-async function noteCode(page: Page) {
-  const code = await shown(page, 'recovery-code').innerText();
-  await shown(page, 'recovery-done').click();
-  await expect(page.getByTestId('recovery-code')).toHaveCount(0);
-  return code;
-}
-
-/** Resolves with the recovery code. */
-async function choosePin(page: Page, pin = PIN) {
-  await enterPin(page, pin);
-  await enterPin(page, pin);
-  return noteCode(page);
-}
 
 async function startWithPin(page: Page) {
   await startWithHousehold(page, '/settings/pin', { lockDelaySec: 60 });
