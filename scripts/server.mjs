@@ -63,6 +63,11 @@ async function respond(request, response) {
  * @returns {Promise<{ url: string, close: () => void }>}
  */
 export async function serve(port) {
+  if (!(await read('index.html'))) {
+    throw new Error(
+      `There is no browser build in ${site}. Run "npm run web" in a checkout, or install again without --ignore-scripts.`,
+    );
+  }
   const server = http.createServer(respond).listen(port, HOST);
   await once(server, 'listening');
   const address = /** @type {import('node:net').AddressInfo} */ (
