@@ -4,10 +4,21 @@ import { getById, type Ledger } from './ledger';
 import type { Budget } from './schema';
 
 export interface BudgetCopy {
+  from: Month;
   /** For categories that have no limit yet. */
   fresh: Budget[];
   /** These would overwrite a different limit, so the user is asked. */
   replacing: Budget[];
+}
+
+/** Last month, unless neither month has a limit: then the latest before them that has. */
+function sourceMonth(ledger: Ledger, month: Month): Month {
+  const latest = ledger.budgets
+    .map(budget => budget.month)
+    .filter(other => other <= month)
+    .sort()
+    .at(-1);
+  return latest && latest < month ? latest : addMonths(month, -1);
 }
 
 /** Last month's limits for a month, each in its own currency. Archived categories stay behind. */
@@ -17,8 +28,9 @@ export function copyOfLastMonth(
   newId: () => string,
 ): BudgetCopy {
   const present = budgetsOf(ledger, month);
-  const copy: BudgetCopy = { fresh: [], replacing: [] };
-  for (const budget of budgetsOf(ledger, addMonths(month, -1))) {
+  const from = sourceMonth(ledger, month);
+  const copy: BudgetCopy = { from, fresh: [], replacing: [] };
+  for (const budget of budgetsOf(ledger, from)) {
     if (getById(ledger.categories, budget.categoryId).archived) {
       continue;
     }

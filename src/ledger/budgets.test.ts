@@ -62,6 +62,44 @@ test('limits are converted and add up over months, and a custom range has none',
   ).toBeUndefined();
 });
 
+test('a limit meets only the spending of the months that have one', () => {
+  const quarter = { kind: 'quarter', month: '2027-01' };
+  const entries = ['2027-01-25', '2027-02-25', '2027-04-24'].map((day, index) =>
+    expense(day, 10 ** (index + 1)),
+  );
+  const withLimits = (...months) =>
+    statusOf(
+      entries,
+      {
+        budgets: months.map(month => budget(month, 520)),
+        settings: { monthStartDay: 25 },
+      },
+      quarter,
+    );
+  expect(withLimits('2027-01', '2027-03')).toMatchObject({
+    spentMinor: 1010,
+    leftMinor: 30,
+    level: 'near',
+    coverage: { limited: 2, months: 3 },
+  });
+  const whole = withLimits('2027-01', '2027-02', '2027-03');
+  expect([whole.spentMinor, whole.coverage]).toEqual([1110, undefined]);
+});
+
+test('foreign spending is converted once over the months, as the category’s total is', () => {
+  const months = ['2027-01', '2027-02', '2027-03'];
+  expect(
+    statusOf(
+      months.map(month => expense(`${month}-02`, 1, { accountId: 'dollars' })),
+      {
+        budgets: months.map(month => budget(month, 100)),
+        exchangeRates: [rate('USD', '3')],
+      },
+      { kind: 'year', month: '2027-01' },
+    ).spentMinor,
+  ).toBe(1);
+});
+
 test('a bar whose limit or spending lacks a rate is never green', () => {
   const missing = { level: 'unknown', gaps: { missingRates: ['USD'] } };
   expect(
@@ -91,7 +129,23 @@ test('a copy keeps currencies, skips archived categories and sets overwrites apa
   });
   const copied = { month: '2027-01', limitMinor: 500, currency: 'USD' };
   expect(copyOfLastMonth(ledger, '2027-01', () => 'new')).toEqual({
+    from: '2026-12',
     fresh: [{ ...copied, id: 'new', categoryId: 'food' }],
     replacing: [{ ...copied, id: own.id, categoryId: 'rent' }],
   });
+});
+
+test('after a gap, a month without limits copies the latest ones', () => {
+  const ledger = ledgerWith([], {
+    budgets: [
+      budget('2026-09', 100),
+      budget('2026-10', 200),
+      budget('2027-03', 300),
+    ],
+  });
+  expect(copyOfLastMonth(ledger, '2027-01', () => 'new')).toMatchObject({
+    from: '2026-10',
+    fresh: [{ month: '2027-01', limitMinor: 200 }],
+  });
+  expect(copyOfLastMonth(ledger, '2027-03', () => 'new').replacing).toEqual([]);
 });

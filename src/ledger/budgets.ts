@@ -4,8 +4,15 @@ import { remember } from './memo';
 import { sum } from './money';
 import { type Period, rangeOf, splitByMonth } from './periods';
 import type { Budget } from './schema';
-import { totalsOf } from './totals';
-import { type Gaps, hasGaps, inBase, mergeGaps } from './valuation';
+import { accountSums } from './totals';
+import {
+  type CategoryPart,
+  type Gaps,
+  hasGaps,
+  inBase,
+  mergeGaps,
+  valueParts,
+} from './valuation';
 
 /** `unknown` takes the place of `fine` when a figure is incomplete, so that such a bar is never green. */
 export type BudgetLevel = 'fine' | 'near' | 'over' | 'unknown';
@@ -20,6 +27,8 @@ export interface BudgetUse {
   /** For drawing and sorting: 1 is the whole limit, and spending against none is Infinity. */
   fraction: number;
   level: BudgetLevel;
+  /** Set when only some of the period's months have a limit. The figures are of those alone. */
+  coverage?: { limited: number; months: number };
   gaps: Gaps;
 }
 
@@ -58,41 +67,68 @@ function measure(
   };
 }
 
+/** One month's limit with what was spent against it. */
+interface MonthLimit {
+  budget: Budget;
+  spending: CategoryPart[];
+  unreadableMonths: Month[];
+}
+
+/** Limits add up over months, and so does the spending of those same months. */
+function measureMonths(
+  ledger: Ledger,
+  months: readonly MonthLimit[],
+): BudgetUse {
+  const limits = months.map(({ budget: { limitMinor, currency } }) => ({
+    currency,
+    baseMinor: inBase(ledger, limitMinor, currency),
+  }));
+  const spending = valueParts(
+    ledger,
+    months.flatMap(month => month.spending),
+  );
+  const missingRates = [...limits, ...spending]
+    .filter(part => part.baseMinor === null)
+    .map(part => part.currency);
+  return measure(
+    limits.some(part => part.baseMinor === null)
+      ? null
+      : sum(limits.map(part => part.baseMinor ?? 0)),
+    sum(spending.map(part => part.baseMinor ?? 0)),
+    mergeGaps([{ missingRates }, ...months]),
+  );
+}
+
 export function budgetsOf(ledger: Ledger, month: Month): Budget[] {
   return ledger.budgets.filter(budget => budget.month === month);
 }
 
-/** Each category with a limit, most used first. Limits add up over months; a custom range has none. */
+/** Each category with a limit, most used first. A custom range has none. */
 export function budgetStatuses(ledger: Ledger, period: Period): BudgetStatus[] {
   if (period.kind === 'custom') {
     return [];
   }
   const { monthStartDay } = ledger.settings;
-  const range = rangeOf(period, monthStartDay);
-  const limits = new Map<string, Budget[]>();
-  for (const { month } of splitByMonth(range, monthStartDay)) {
-    for (const budget of budgetsOf(ledger, month)) {
-      remember(limits, budget.categoryId, (): Budget[] => []).push(budget);
+  const months = splitByMonth(rangeOf(period, monthStartDay), monthStartDay);
+  const limits = new Map<string, MonthLimit[]>();
+  for (const { month, range } of months) {
+    const budgets = budgetsOf(ledger, month);
+    const sums = budgets.length > 0 ? accountSums(ledger, { range }) : [];
+    for (const budget of budgets) {
+      remember(limits, budget.categoryId, (): MonthLimit[] => []).push({
+        budget,
+        spending: sums.filter(part => part.categoryId === budget.categoryId),
+        unreadableMonths: absentMonthsIn(ledger, 'unreadable', range),
+      });
     }
   }
-  const { categories } = totalsOf(ledger, { range });
-  const unreadableMonths = absentMonthsIn(ledger, 'unreadable', range);
-  const statuses = [...limits].map(([categoryId, budgets]) => {
-    const spent = categories.find(total => total.categoryId === categoryId);
-    const values = budgets.map(budget =>
-      inBase(ledger, budget.limitMinor, budget.currency),
-    );
-    const missingRates = budgets
-      .filter((_, index) => values[index] === null)
-      .map(budget => budget.currency);
-    const limit =
-      missingRates.length > 0 ? null : sum(values.map(value => value ?? 0));
-    const gaps = mergeGaps([
-      { missingRates, unreadableMonths },
-      spent?.gaps ?? {},
-    ]);
-    return { categoryId, ...measure(limit, spent?.amountMinor ?? 0, gaps) };
-  });
+  const statuses = [...limits].map(([categoryId, own]) => ({
+    categoryId,
+    ...measureMonths(ledger, own),
+    ...(own.length < months.length && {
+      coverage: { limited: own.length, months: months.length },
+    }),
+  }));
   return statuses.sort(
     (a, b) => b.fraction - a.fraction || b.spentMinor - a.spentMinor,
   );

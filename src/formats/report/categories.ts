@@ -26,6 +26,18 @@ function changeText(
     : formats.percent(change.percent, { signed: true });
 }
 
+function limitText(report: Report, budget: BudgetStatus | null): Content {
+  if (!budget || budget.limitMinor === null) {
+    return null;
+  }
+  const { limitMinor, coverage } = budget;
+  return [
+    inBaseCurrency(report, limitMinor),
+    coverage &&
+      markup`<br>${toned('muted', report.t('pdf.limitedMonths', coverage))}`,
+  ];
+}
+
 function leftText(report: Report, budget: BudgetStatus | null): Content {
   if (!budget || budget.leftMinor === null) {
     return null;
@@ -41,9 +53,7 @@ function budgetColumns(report: Report): Column<OverviewRow>[] {
     {
       title: report.t('pdf.budget'),
       style: 'figure',
-      cell: ({ budget }) =>
-        typeof budget?.limitMinor === 'number' &&
-        inBaseCurrency(report, budget.limitMinor),
+      cell: ({ budget }) => limitText(report, budget),
     },
     {
       title: report.t('pdf.left'),
@@ -103,18 +113,20 @@ export function categoriesSection(
     ...shown.map(row => ({ value: row.amountMinor, colour: colourOf(row) })),
     { value: joinPortions(slivers).amountMinor, colour: INK.other },
   ];
-  const detail =
+  const comparison =
     compares &&
     t(differences.running ? 'pdf.comparedSoFar' : 'pdf.comparedWith', {
       current: formats.range(differences.current),
       previous: formats.range(differences.previous),
     });
+  const partly =
+    rows.some(row => row.budget?.coverage) && t('pdf.partlyLimited');
   return (
     rows.length > 0 &&
     section(
       {
         title: t(kind === 'expense' ? 'pdf.spending' : 'pdf.incomeSources'),
-        detail,
+        detail: [comparison, partly].filter(Boolean).join(' '),
         rows: rows.length,
       },
       markup`<div class="beside">${hasDonut && donut(slices, t('common.total'), total)}<div class="rest">${table(columns, rows)}</div></div>`,

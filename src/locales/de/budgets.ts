@@ -1,6 +1,7 @@
 export const budgets = {
   title: 'Budgets',
   spentOf: '{{spent}} von {{limit}}',
+  limitedMonths: 'Monate mit Limit: {{limited}} von {{months}}',
   left: '{{amount}} übrig',
   over: '{{amount}} zu viel',
   limitFor: 'Limit für {{month}}',
@@ -13,6 +14,7 @@ export const budgets = {
   emptyMessage: 'Gib einer Kategorie ein Limit und sieh, wie viel übrig ist.',
   setUp: 'Budgets festlegen',
   copy: 'Vormonat übernehmen',
+  copyFrom: 'Aus {{month}} übernehmen',
   copied_one: '{{count, number}} Limit übernommen',
   copied_other: '{{count, number}} Limits übernommen',
   conflictTitle: 'Deine Limits ersetzen?',

@@ -5,6 +5,7 @@ export const pdf = {
   accounts: 'Konten:',
   categories: 'Kategorien:',
   types: 'Arten:',
+  search: 'Suche:',
   allAccounts: 'Alle Konten',
   totalsIn: 'Summen in {{currency}}',
   amountsIn: 'Beträge in {{currency}}',
@@ -22,6 +23,9 @@ export const pdf = {
   change: 'Änderung',
   new: 'neu',
   budget: 'Budget',
+  limitedMonths: '{{limited}} von {{months}} Monaten',
+  partlyLimited:
+    'Haben nur einige Monate ein Limit, zählen nur deren Ausgaben dagegen.',
   left: 'Übrig',
   over: '{{amount}} zu viel',
   comparedWith: 'Änderung gegenüber {{previous}}.',

@@ -1,6 +1,7 @@
 export const budgets = {
   title: 'Budgets',
   spentOf: '{{spent}} of {{limit}}',
+  limitedMonths: 'Months with a limit: {{limited}} of {{months}}',
   left: '{{amount}} left',
   over: '{{amount}} over',
   limitFor: 'Limit for {{month}}',
@@ -13,6 +14,7 @@ export const budgets = {
   emptyMessage: 'Give a category a limit to see how much is left.',
   setUp: 'Set budgets',
   copy: 'Copy last month',
+  copyFrom: 'Copy from {{month}}',
   copied_one: '{{count, number}} limit copied',
   copied_other: '{{count, number}} limits copied',
   conflictTitle: 'Replace your limits?',

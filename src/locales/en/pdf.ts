@@ -5,6 +5,7 @@ export const pdf = {
   accounts: 'Accounts:',
   categories: 'Categories:',
   types: 'Types:',
+  search: 'Search:',
   allAccounts: 'All accounts',
   totalsIn: 'Totals in {{currency}}',
   amountsIn: 'Amounts in {{currency}}',
@@ -22,6 +23,9 @@ export const pdf = {
   change: 'Change',
   new: 'new',
   budget: 'Budget',
+  limitedMonths: '{{limited}} of {{months}} months',
+  partlyLimited:
+    'Where only some months have a limit, only their spending counts against it.',
   left: 'Left',
   over: '{{amount}} over',
   comparedWith: 'Change is against {{previous}}.',

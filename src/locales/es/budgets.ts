@@ -1,6 +1,7 @@
 export const budgets = {
   title: 'Presupuestos',
   spentOf: '{{spent}} de {{limit}}',
+  limitedMonths: 'Meses con límite: {{limited}} de {{months}}',
   left: 'Quedan {{amount}}',
   over: '{{amount}} de más',
   limitFor: 'Límite para {{month}}',
@@ -12,6 +13,7 @@ export const budgets = {
   emptyMessage: 'Pon un límite a una categoría para ver cuánto queda.',
   setUp: 'Fijar presupuestos',
   copy: 'Copiar el mes anterior',
+  copyFrom: 'Copiar de {{month}}',
   copied_one: '{{count, number}} límite copiado',
   copied_many: '{{count, number}} límites copiados',
   copied_other: '{{count, number}} límites copiados',

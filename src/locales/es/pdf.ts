@@ -5,6 +5,7 @@ export const pdf = {
   accounts: 'Cuentas:',
   categories: 'Categorías:',
   types: 'Tipos:',
+  search: 'Búsqueda:',
   allAccounts: 'Todas las cuentas',
   totalsIn: 'Totales en {{currency}}',
   amountsIn: 'Importes en {{currency}}',
@@ -22,6 +23,9 @@ export const pdf = {
   change: 'Variación',
   new: 'nuevo',
   budget: 'Presupuesto',
+  limitedMonths: '{{limited}} de {{months}} meses',
+  partlyLimited:
+    'Si solo algunos meses tienen límite, solo cuentan los gastos de esos meses.',
   left: 'Restante',
   over: '{{amount}} de más',
   comparedWith: 'Variación respecto a {{previous}}.',

@@ -1,6 +1,7 @@
 export const budgets = {
   title: 'Budgets',
   spentOf: '{{spent}} sur {{limit}}',
+  limitedMonths: 'Mois avec plafond : {{limited}} sur {{months}}',
   left: 'Reste {{amount}}',
   over: '{{amount}} de trop',
   limitFor: 'Plafond pour {{month}}',
@@ -12,6 +13,7 @@ export const budgets = {
   emptyMessage: 'Fixez un plafond à une catégorie pour voir ce qu’il reste.',
   setUp: 'Définir des budgets',
   copy: 'Copier le mois précédent',
+  copyFrom: 'Copier depuis {{month}}',
   copied_one: '{{count, number}} plafond copié',
   copied_many: '{{count, number}} plafonds copiés',
   copied_other: '{{count, number}} plafonds copiés',

@@ -5,6 +5,7 @@ export const pdf = {
   accounts: 'Comptes :',
   categories: 'Catégories :',
   types: 'Types :',
+  search: 'Recherche :',
   allAccounts: 'Tous les comptes',
   totalsIn: 'Totaux en {{currency}}',
   amountsIn: 'Montants en {{currency}}',
@@ -22,6 +23,9 @@ export const pdf = {
   change: 'Variation',
   new: 'nouveau',
   budget: 'Budget',
+  limitedMonths: '{{limited}} mois sur {{months}}',
+  partlyLimited:
+    'Si seuls certains mois ont un plafond, seules leurs dépenses y sont comptées.',
   left: 'Reste',
   over: '{{amount}} de trop',
   comparedWith: 'Variation par rapport à : {{previous}}.',

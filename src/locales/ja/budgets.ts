@@ -1,6 +1,7 @@
 export const budgets = {
   title: '予算',
   spentOf: '{{spent}} / {{limit}}',
+  limitedMonths: '予算のある月：{{months}}か月中{{limited}}か月',
   left: '残り{{amount}}',
   over: '{{amount}}超過',
   limitFor: '{{month}}の予算',
@@ -12,6 +13,7 @@ export const budgets = {
   emptyMessage: 'カテゴリに予算を設定すると、残額を確認できます。',
   setUp: '予算を設定',
   copy: '前月からコピー',
+  copyFrom: '{{month}}からコピー',
   copied_other: '予算を{{count, number}}件コピーしました',
   conflictTitle: '予算を上書きしますか？',
   conflictMessage: 'この月はすでに別の予算が設定されています：{{names}}',

@@ -1,6 +1,7 @@
 export const budgets = {
   title: 'Orçamentos',
   spentOf: '{{spent}} de {{limit}}',
+  limitedMonths: 'Meses com limite: {{limited}} de {{months}}',
   left: 'Restam {{amount}}',
   over: '{{amount}} acima',
   limitFor: 'Limite para {{month}}',
@@ -12,6 +13,7 @@ export const budgets = {
   emptyMessage: 'Defina um limite para uma categoria e veja quanto resta.',
   setUp: 'Definir orçamentos',
   copy: 'Copiar mês anterior',
+  copyFrom: 'Copiar de {{month}}',
   copied_one: '{{count, number}} limite copiado',
   copied_many: '{{count, number}} de limites copiados',
   copied_other: '{{count, number}} limites copiados',

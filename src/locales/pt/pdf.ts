@@ -5,6 +5,7 @@ export const pdf = {
   accounts: 'Contas:',
   categories: 'Categorias:',
   types: 'Tipos:',
+  search: 'Busca:',
   allAccounts: 'Todas as contas',
   totalsIn: 'Totais em {{currency}}',
   amountsIn: 'Valores em {{currency}}',
@@ -22,6 +23,9 @@ export const pdf = {
   change: 'Variação',
   new: 'novo',
   budget: 'Orçamento',
+  limitedMonths: '{{limited}} de {{months}} meses',
+  partlyLimited:
+    'Se só alguns meses têm limite, só os gastos desses meses contam.',
   left: 'Restante',
   over: '{{amount}} acima',
   comparedWith: 'Variação em relação a {{previous}}.',

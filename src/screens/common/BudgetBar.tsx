@@ -24,13 +24,14 @@ const TEXT_COLOURS = {
 export function useBudgetTexts(): (use: BudgetUse) => {
   spent: string;
   left: string;
+  months?: string;
 } {
   const { t } = useTranslation();
   const formats = useFormats();
   const { baseCurrency } = useSettings();
   const money = (minor: number): string =>
     formats.money(Math.abs(minor), baseCurrency);
-  return ({ spentMinor, limitMinor, leftMinor }) =>
+  return ({ spentMinor, limitMinor, leftMinor, coverage }) =>
     limitMinor === null || leftMinor === null
       ? { spent: money(spentMinor), left: '' }
       : {
@@ -41,6 +42,7 @@ export function useBudgetTexts(): (use: BudgetUse) => {
           left: t(leftMinor < 0 ? 'budgets.over' : 'budgets.left', {
             amount: money(leftMinor),
           }),
+          months: coverage && t('budgets.limitedMonths', coverage),
         };
 }
 
@@ -52,7 +54,7 @@ export function BudgetBar({
   use: BudgetUse;
   testID?: string;
 }): ReactElement {
-  const { spent, left } = useBudgetTexts()(use);
+  const { spent, left, months } = useBudgetTexts()(use);
   return (
     <Stack gap="xs">
       <ProgressBar
@@ -77,6 +79,15 @@ export function BudgetBar({
           {left}
         </AppText>
       </Row>
+      {months && (
+        <AppText
+          variant="caption"
+          colour="muted"
+          testID={testID && `${testID}-months`}
+        >
+          {months}
+        </AppText>
+      )}
     </Stack>
   );
 }

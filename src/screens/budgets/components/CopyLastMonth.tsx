@@ -1,26 +1,28 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormats } from '../../../components/format/useFormats';
 import { Button } from '../../../components/ui/Button';
 import { Dialog } from '../../../components/ui/Dialog';
 import { copyOfLastMonth } from '../../../ledger/budgetCopy';
-import type { Month } from '../../../ledger/calendar';
+import { addMonths, type Month } from '../../../ledger/calendar';
 import { getById } from '../../../ledger/ledger';
 import type { Budget } from '../../../ledger/schema';
 import { useLedger } from '../../../state/LedgerProvider';
 import { newId } from '../../../state/stamps';
 import { useQuickSave } from '../../common/useQuickSave';
 
-/** Shows only while last month has a limit that this one lacks. It asks before overwriting any. */
+/** Shows only while an earlier month has a limit that this one lacks. It asks before overwriting any. */
 export function CopyLastMonth({
   month,
 }: {
   month: Month;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const formats = useFormats();
   const ledger = useLedger();
   const { save } = useQuickSave();
   const [asking, setAsking] = useState(false);
-  const { fresh, replacing } = copyOfLastMonth(ledger, month, newId);
+  const { from, fresh, replacing } = copyOfLastMonth(ledger, month, newId);
   if (fresh.length + replacing.length === 0) {
     return null;
   }
@@ -41,7 +43,11 @@ export function CopyLastMonth({
   return (
     <>
       <Button
-        label={t('budgets.copy')}
+        label={
+          from === addMonths(month, -1)
+            ? t('budgets.copy')
+            : t('budgets.copyFrom', { month: formats.month(from) })
+        }
         icon="copy-outline"
         variant="outline"
         compact

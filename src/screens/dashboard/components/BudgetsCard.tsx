@@ -5,6 +5,7 @@ import { budgetStatuses } from '../../../ledger/budgets';
 import type { Month } from '../../../ledger/calendar';
 import { useLedger } from '../../../state/LedgerProvider';
 import { BudgetRow } from '../../budgets/components/BudgetRow';
+import { CopyLastMonth } from '../../budgets/components/CopyLastMonth';
 import { useAppNavigation } from '../../common/routes';
 
 export function BudgetsCard({ month }: { month: Month }): ReactElement {
@@ -23,6 +24,7 @@ export function BudgetsCard({ month }: { month: Month }): ReactElement {
         onPress: () => navigate('Budgets', { month }),
       }}
     >
+      {isEmpty && <CopyLastMonth month={month} />}
       {statuses.map(status => (
         <BudgetRow
           key={status.categoryId}
