@@ -179,3 +179,26 @@ test('an account, the transactions and the overview open it with their scope', a
     await expect(shown(page, 'filter-accounts')).toContainText('Card');
   }
 });
+
+test('an export from the list holds what its search found', async ({
+  page,
+}) => {
+  const entries = [
+    expense('2027-01-02', 450, { note: 'Café' }),
+    expense('2027-01-03', 900, { note: 'Market' }),
+  ];
+  await startWithLedger(page, ledgerWith(entries), '/transactions');
+  await page.getByTestId('search').fill('cafe');
+  await page.getByTestId('transactions-export').click();
+  await expect(page.getByTestId('export-count')).toHaveText('1 entry');
+  expect(page.url()).not.toContain('cafe');
+
+  const { text } = await downloadExport(page);
+  expect(text).toContain('Café');
+  expect(text).not.toContain('Market');
+  await expect(page.getByTestId('export-saved')).toContainText('File saved');
+  await expect(page.getByTestId('toast')).toHaveCount(0);
+
+  await page.getByTestId('export-search').click();
+  await expect(page.getByTestId('export-count')).toHaveText('2 entries');
+});

@@ -6,7 +6,7 @@ import type { Account } from './schema';
 import { type EntryFilter, findEntries } from './search';
 
 /** What to export. */
-export interface SelectionScope extends Omit<EntryFilter, 'range' | 'text'> {
+export interface SelectionScope extends Omit<EntryFilter, 'range'> {
   /** Null is all time. */
   period: Period | null;
 }
@@ -36,7 +36,7 @@ function spanOf(entries: readonly Entry[], missing: Month[]): DayRange {
 }
 
 export function select(ledger: Ledger, scope: SelectionScope): Selection {
-  const { period, accountIds = [], categoryIds, types } = scope;
+  const { period, accountIds = [], categoryIds, types, text } = scope;
   const range = period
     ? rangeOf(period, ledger.settings.monthStartDay)
     : ALL_TIME;
@@ -49,7 +49,7 @@ export function select(ledger: Ledger, scope: SelectionScope): Selection {
     accounts: ledger.accounts.filter(
       ({ id }) => accountIds.length === 0 || accountIds.includes(id),
     ),
-    hasBalances: !categoryIds?.length && !types?.length,
+    hasBalances: !categoryIds?.length && !types?.length && !text,
     unreadableMonths,
     isLoading: absentMonthsIn(ledger, 'loading', range).length > 0,
   };
@@ -68,12 +68,13 @@ export function statementAccount({
 
 /** The ledger as if it held only what passes the filters, in any period. Its balances mean nothing. */
 export function narrowLedger(ledger: Ledger, scope: SelectionScope): Ledger {
-  const { accountIds = [], categoryIds = [], types = [] } = scope;
-  if (accountIds.length + categoryIds.length + types.length === 0) {
+  const { accountIds = [], categoryIds = [], types = [], text } = scope;
+  if (accountIds.length + categoryIds.length + types.length === 0 && !text) {
     return ledger;
   }
   const budgets = ledger.budgets.filter(
     ({ categoryId }) =>
+      !text &&
       (types.length === 0 || types.includes('expense')) &&
       (categoryIds.length === 0 || categoryIds.includes(categoryId)),
   );

@@ -16,7 +16,11 @@ function parseScope(text: string): ViewScope | undefined {
 
 const scoped = {
   parse: { scope: parseScope },
-  stringify: { scope: JSON.stringify },
+  stringify: {
+    // Search text stays out of the browser's history.
+    scope: (scope: ViewScope): string =>
+      JSON.stringify({ ...scope, text: undefined }),
+  },
 };
 
 /** The browser's addresses. On a phone no link opens the app. */
@@ -30,7 +34,7 @@ export const linking: LinkingOptions<StackRoutes> = {
         screens: {
           Dashboard: '',
           Transactions: { path: 'transactions', ...scoped },
-          Reports: 'reports',
+          Reports: { path: 'reports', ...scoped },
           Settings: 'settings',
         },
       },

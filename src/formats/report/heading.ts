@@ -12,7 +12,7 @@ function listed(label: string, names: readonly string[]): Content {
 }
 
 function filterLines({ ledger, selection: { scope }, t }: Report): Content {
-  const { accountIds = [], categoryIds = [], types = [] } = scope;
+  const { accountIds = [], categoryIds = [], types = [], text } = scope;
   return [
     listed(
       t('pdf.accounts'),
@@ -26,6 +26,7 @@ function filterLines({ ledger, selection: { scope }, t }: Report): Content {
       t('pdf.types'),
       types.map(type => t(`common.${type}`)),
     ),
+    listed(t('pdf.search'), text ? [text] : []),
   ];
 }
 

@@ -241,3 +241,27 @@ it.each([[[]], [['bank']], [['bank', 'savings']]])(
     expect(tagsWith(`'"></title></style><script>`)).toBe(tagsWith('plain'));
   },
 );
+
+test('a quarter with one month’s limit holds only that month against it, and says so', () => {
+  const ledger = ledgerWith(
+    [expense('2027-01-02', 4000), expense('2027-02-02', 9000)],
+    { budgets: [budget('2027-01', 5000)] },
+  );
+  const text = textOf(ledger, { period: { ...JANUARY, kind: 'quarter' } });
+  expect(text).toContain('food €130.00 100% new €50.00 1 of 3 months €10.00');
+  expect(text).toContain('only their spending counts');
+});
+
+test('a search narrows the totals, is named, and leaves out limits and balances', () => {
+  const ledger = ledgerWith(
+    [
+      expense('2027-01-02', 4000, { note: '<Café>' }),
+      expense('2027-01-03', 900),
+    ],
+    { budgets: [budget('2027-01', 5000)] },
+  );
+  const text = textOf(ledger, { text: '<cafe', accountIds: ['bank'] });
+  expect(text).toMatch(/Search: &(lt|#60);cafe/);
+  expect(text).toContain('Expenses €40.00');
+  expect(text).not.toMatch(/€9.00|€50.00|balance/i);
+});

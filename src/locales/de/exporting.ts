@@ -26,11 +26,13 @@ export const exporting = {
   },
   openingRows: 'Anfangssalden',
   openingRowsHint: 'Ergänzt den Stand jedes Kontos zu Beginn des Zeitraums.',
-  noBalances: 'Nicht möglich mit einem Filter nach Kategorie oder Art.',
+  noBalances:
+    'Nicht möglich bei einer Suche oder einem Filter nach Kategorie oder Art.',
   withEntries: 'Alle Buchungen aufführen',
   withEntriesHint: 'Ohne sie ist das PDF eine kurze Übersicht.',
   tooMany:
     'Ein PDF fasst höchstens {{limit, number}} Buchungen. Nimm CSV für alle oder wähle einen kürzeren Zeitraum.',
+  search: 'Suche: {{text}}',
   nothing: 'Nichts zu exportieren',
   nothingHint: 'Keine Buchung passt, daher gibt es keine Datei.',
   tryOther: 'Ändere den Zeitraum oder die Filter.',

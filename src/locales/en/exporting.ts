@@ -25,11 +25,12 @@ export const exporting = {
   },
   openingRows: 'Opening balances',
   openingRowsHint: 'Adds each account’s balance at the start of the period.',
-  noBalances: 'Not available with a category or type filter.',
+  noBalances: 'Not available with a search, or a category or type filter.',
   withEntries: 'List every entry',
   withEntriesHint: 'Without them the PDF is a short summary.',
   tooMany:
     'A PDF lists at most {{limit, number}} entries. Use CSV for all of them, or choose a shorter period.',
+  search: 'Search: {{text}}',
   nothing: 'Nothing to export',
   nothingHint: 'No entries match, so there is no file to make.',
   tryOther: 'Try another period or fewer filters.',

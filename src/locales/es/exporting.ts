@@ -26,11 +26,12 @@ export const exporting = {
   },
   openingRows: 'Saldos iniciales',
   openingRowsHint: 'Añade el saldo de cada cuenta al inicio del periodo.',
-  noBalances: 'No disponible al filtrar por categoría o tipo.',
+  noBalances: 'No disponible con una búsqueda o un filtro de categoría o tipo.',
   withEntries: 'Incluir cada movimiento',
   withEntriesHint: 'Sin ellos, el PDF es un breve resumen.',
   tooMany:
     'Un PDF incluye hasta {{limit, number}} movimientos. Usa CSV para tenerlos todos o elige un periodo más corto.',
+  search: 'Búsqueda: {{text}}',
   nothing: 'Nada que exportar',
   nothingHint: 'Ningún movimiento coincide, así que no hay archivo que crear.',
   tryOther: 'Prueba con otro periodo o menos filtros.',

@@ -26,11 +26,13 @@ export const exporting = {
   },
   openingRows: 'Soldes initiaux',
   openingRowsHint: 'Ajoute le solde de chaque compte en début de période.',
-  noBalances: 'Indisponible avec un filtre de catégorie ou de type.',
+  noBalances:
+    'Indisponible avec une recherche ou un filtre de catégorie ou de type.',
   withEntries: 'Lister les opérations',
   withEntriesHint: 'Sans elles, le PDF est un bref résumé.',
   tooMany:
     'Un PDF liste au plus {{limit, number}} opérations. Utilisez le CSV pour tout avoir, ou réduisez la période.',
+  search: 'Recherche : {{text}}',
   nothing: 'Rien à exporter',
   nothingHint: 'Aucune opération ne correspond : pas de fichier à créer.',
   tryOther: 'Essayez une autre période ou moins de filtres.',

@@ -24,11 +24,12 @@ export const exporting = {
   },
   openingRows: '開始残高',
   openingRowsHint: '期間開始時の各口座の残高を追加します。',
-  noBalances: 'カテゴリや種類で絞り込み中は使えません。',
+  noBalances: '検索中や、カテゴリ・種類で絞り込み中は使えません。',
   withEntries: 'すべての記録を載せる',
   withEntriesHint: 'オフにすると概要のみのPDFになります。',
   tooMany:
     'PDFに載せられる記録は{{limit, number}}件までです。CSVを使うか、期間を短くしてください。',
+  search: '検索：{{text}}',
   nothing: '書き出すデータがありません',
   nothingHint: '該当する記録がないため、ファイルを作成できません。',
   tryOther: '期間を変えるか、絞り込みを減らしてください。',

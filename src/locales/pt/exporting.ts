@@ -26,11 +26,12 @@ export const exporting = {
   },
   openingRows: 'Saldos iniciais',
   openingRowsHint: 'Inclui o saldo de cada conta no início do período.',
-  noBalances: 'Indisponível com filtro de categoria ou tipo.',
+  noBalances: 'Indisponível com uma busca ou um filtro de categoria ou tipo.',
   withEntries: 'Listar todos os lançamentos',
   withEntriesHint: 'Sem eles, o PDF é um breve resumo.',
   tooMany:
     'Um PDF lista no máximo {{limit, number}} lançamentos. Use CSV para ter todos ou escolha um período menor.',
+  search: 'Busca: {{text}}',
   nothing: 'Nada para exportar',
   nothingHint: 'Nenhum lançamento encontrado, então não há arquivo a gerar.',
   tryOther: 'Tente outro período ou menos filtros.',

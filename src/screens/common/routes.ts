@@ -24,6 +24,8 @@ export const viewScopeSchema = z.object({
   accountIds: z.array(z.string()).optional(),
   categoryIds: z.array(z.string()).optional(),
   types: z.array(z.enum(['expense', 'income', 'transfer'])).optional(),
+  /** The list's search, for an export of what it found. */
+  text: z.string().optional(),
 });
 
 export type ViewScope = z.infer<typeof viewScopeSchema>;
@@ -47,7 +49,7 @@ interface EntryParams {
 export type TabRoutes = {
   Dashboard: undefined;
   Transactions: Scoped | undefined;
-  Reports: undefined;
+  Reports: (Scoped & { view?: string }) | undefined;
   Settings: undefined;
 };
 

@@ -40,7 +40,10 @@ export function TransactionsScreen(): ReactElement {
       action={{
         icon: 'share-outline',
         label: t('transactions.export'),
-        onPress: () => navigation.navigate('Export', { scope }),
+        onPress: () =>
+          navigation.navigate('Export', {
+            scope: { ...scope, text: text.trim() },
+          }),
         testID: 'transactions-export',
       }}
       scroll={false}

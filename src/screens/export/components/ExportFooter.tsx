@@ -6,6 +6,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Row } from '../../../components/ui/Row';
 import { Stack } from '../../../components/ui/Stack';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { sharing } from '../../../services/sharing';
 import type { Destination } from '../../../services/sharing/types';
 import type { ExportJob } from '../hooks/useExportJob';
@@ -22,6 +23,8 @@ export function ExportFooter({
 }: ExportFooterProps): ReactElement {
   const { t } = useTranslation();
   const { state } = job;
+  const saved = state.status === 'saved' ? t('exporting.saved') : undefined;
+  useAnnouncement(saved);
   const actionOf = (
     destination: Destination,
   ): Pick<
@@ -35,6 +38,8 @@ export function ExportFooter({
   });
   return (
     <Stack>
+      {/* A toast would lie over the summary. */}
+      {saved && <Notice tone="success" message={saved} testID="export-saved" />}
       <JobStatus job={job} summary={summary} />
       <Row align="stretch">
         {sharing.canShare && (
@@ -75,7 +80,7 @@ function JobStatus({ job, summary }: ExportFooterProps): ReactNode {
       />
     );
   }
-  if (state.status === 'idle' || state.progress === null) {
+  if (state.status !== 'working' || state.progress === null) {
     return summary;
   }
   return (

@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/ui/Chip';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { PeriodPicker } from '../../../components/ui/PeriodPicker';
 import { Stack } from '../../../components/ui/Stack';
@@ -11,6 +13,7 @@ import {
 import type { ExportScope } from '../hooks/useExportScope';
 
 export function ScopeFields({ view, change }: ExportScope): ReactElement {
+  const { t } = useTranslation();
   return (
     <Stack gap="sm">
       <PeriodPicker
@@ -23,6 +26,15 @@ export function ScopeFields({ view, change }: ExportScope): ReactElement {
         }}
       />
       <ChipRow>
+        {view.text !== '' && (
+          <Chip
+            selected
+            label={t('exporting.search', { text: view.text })}
+            trailingIcon="close"
+            onPress={() => change({ text: '' })}
+            testID="export-search"
+          />
+        )}
         <AccountsChip
           value={view.accountIds}
           onChange={accountIds => change({ accountIds })}

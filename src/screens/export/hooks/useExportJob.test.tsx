@@ -1,13 +1,10 @@
 import { act, renderHook } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { CoveredContext } from '../../../components/ui/CoveredContext';
-import '../../../locales';
 import type { Watcher } from '../../../services/runSteps';
 import type { Delivery, SendFile } from '../../../services/sharing/types';
 import { isInSystemUi } from '../../../state/lock/systemUi';
 import { useExportJob } from './useExportJob';
-
-jest.mock('../../../components/ui/toast', () => ({ showToast: jest.fn() }));
 
 function startSharing(deliver: () => Delivery = () => 'handedOver') {
   const app = { covered: false, watcher: {} as Watcher, finish: () => {} };
@@ -63,6 +60,16 @@ it('takes a closed sheet for neither a failure nor a file that was sent', async 
   await finish();
   expect(result.current.state.status).toBe('idle');
   expect(onSent).not.toHaveBeenCalled();
+});
+
+it('says for a while that a file was saved', async () => {
+  jest.useFakeTimers();
+  const { result, finish } = startSharing(() => 'saved');
+  await finish();
+  expect(result.current.state.status).toBe('saved');
+  act(() => jest.runOnlyPendingTimers());
+  expect(result.current.state.status).toBe('idle');
+  jest.useRealTimers();
 });
 
 it('remembers where a failed file was going', async () => {

@@ -1,6 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { showToast } from '../../../components/ui/toast';
 import { stopIfCancelled, type Watcher } from '../../../services/runSteps';
 import type { Destination, SendFile } from '../../../services/sharing/types';
 import { whileInSystemUi } from '../../../state/lock/systemUi';
@@ -16,6 +14,7 @@ export interface FileMaker {
 
 export type JobState =
   | { status: 'idle' }
+  | { status: 'saved' }
   | { status: 'working'; destination: Destination; progress: number | null }
   | { status: 'failed'; destination: Destination; message: string };
 
@@ -27,9 +26,9 @@ export interface ExportJob {
 }
 
 const IDLE: JobState = { status: 'idle' };
+const SAVED_MS = 4000;
 
 export function useExportJob(maker: FileMaker): ExportJob {
-  const { t } = useTranslation();
   const [state, setState] = useState<JobState>(IDLE);
   const running = useRef<AbortController | null>(null);
   const untilUnlocked = useUnlocked();
@@ -58,10 +57,7 @@ export function useExportJob(maker: FileMaker): ExportJob {
       if (delivery !== 'cancelled') {
         await maker.onSent?.();
       }
-      if (delivery === 'saved') {
-        showToast({ message: t('exporting.saved'), tone: 'success' });
-      }
-      show(IDLE);
+      show(delivery === 'saved' ? { status: 'saved' } : IDLE);
     } catch {
       show({ status: 'failed', destination, message: maker.failureMessage });
     }
@@ -71,6 +67,14 @@ export function useExportJob(maker: FileMaker): ExportJob {
     running.current?.abort();
     setState(IDLE);
   }
+
+  useEffect(() => {
+    if (state.status !== 'saved') {
+      return undefined;
+    }
+    const timer = setTimeout(() => setState(IDLE), SAVED_MS);
+    return () => clearTimeout(timer);
+  }, [state]);
 
   useEffect(() => () => running.current?.abort(), []);
 

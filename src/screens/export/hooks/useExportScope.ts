@@ -24,6 +24,7 @@ export function useExportScope(opened: ViewScope = {}): ExportScope {
     categoryIds:
       opened.categoryIds?.filter(id => findById(categories, id)) ?? [],
     types: opened.types ?? [],
+    text: opened.text ?? '',
   }));
   const scope = useMemo(() => {
     const { allTime, period, ...filters } = view;

@@ -3,7 +3,7 @@ import type { Month } from '../../../ledger/calendar';
 import { useCurrentMonth } from '../../../state/useToday';
 import { useParams, type ViewScope } from '../../common/routes';
 
-export type ListScope = Required<ViewScope>;
+export type ListScope = Required<Omit<ViewScope, 'text'>>;
 
 export const NO_FILTERS = { accountIds: [], categoryIds: [], types: [] };
 
