@@ -119,6 +119,11 @@ test('a transfer across currencies asks, to confirm with other amounts or skip',
   await expect(shown(page, 'due-bills')).toContainText('1 more waiting');
 
   await shown(page, 'confirm-saving').click();
+  const received = shown(page, 'transfer-received');
+  await expect(received).toHaveValue(String(rule.toAmountMinor));
+  await shown(page, 'due-amount').fill('50');
+  await expect(received).toHaveValue(String(rule.toAmountMinor / 2));
+  await shown(page, 'due-amount').fill('100');
   await shown(page, 'transfer-received').fill('163.5');
   await shown(page, 'sheet-save').click();
   await expect(shown(page, 'transfer-received-error')).toContainText(

@@ -215,7 +215,9 @@ test('a repeating transfer posts what is due and joins the recurring list', asyn
   await shown(page, 'note').fill('Rainy day');
   await shown(page, 'transfer-repeat').click();
   await expect(page.getByTestId('schedule-outlook')).toContainText('2 entries');
+  await expect(shown(page, 'save')).toContainText('post 2');
   await saveEntry(page);
+  await expect(shown(page, 'toast')).toContainText('Recurring entry saved');
   await expectBalances(page, { bank: '€300.00', savings: '€200.00' });
   await page.goto('/recurring');
   await expect(page.getByRole('button', { name: /Rainy day/ })).toContainText(

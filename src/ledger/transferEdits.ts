@@ -96,10 +96,13 @@ export function addTransfer(
       categories,
       exchangeRates: keptRates(ledger, draft, moment.now),
     },
-    device: {
-      lastTransferFromId: draft.fromAccountId,
-      lastTransferToId: draft.toAccountId,
-    },
+    // A pair that repeats by itself is the one that will not be typed again.
+    device: repeat
+      ? undefined
+      : {
+          lastTransferFromId: draft.fromAccountId,
+          lastTransferToId: draft.toAccountId,
+        },
   };
 }
 

@@ -45,6 +45,7 @@ export const entry = {
   repeat: 'Wiederholen',
   rate: {
     suggested: 'Nach deinem Kurs. Trage ein, was wirklich ankam.',
+    asBefore: 'Zum selben Kurs wie zuvor. Trage ein, was wirklich ankam.',
     useStored: 'Meinen Kurs nutzen',
     far: 'Das weicht stark von deinem Kurs ab: {{rate}}. Prüfe, ob ein Komma verrutscht ist.',
     keep: 'Als meinen Kurs speichern',

@@ -45,6 +45,7 @@ export const entry = {
   repeat: 'Repeat',
   rate: {
     suggested: 'From your stored rate. Type what really arrived.',
+    asBefore: 'At the same rate as before. Type what really arrived.',
     useStored: 'Use stored rate',
     far: 'This is far from your stored rate, {{rate}}. Check both amounts for a slipped decimal.',
     keep: 'Keep as my rate',

@@ -47,6 +47,7 @@ export const entry = {
   rate: {
     suggested:
       'Según tu tipo de cambio guardado. Escribe lo que llegó realmente.',
+    asBefore: 'Al mismo cambio que antes. Escribe lo que llegó realmente.',
     useStored: 'Usar el cambio guardado',
     far: 'Difiere mucho de tu tipo de cambio guardado, {{rate}}. Revisa los decimales de ambos importes.',
     keep: 'Guardar como mi tipo de cambio',

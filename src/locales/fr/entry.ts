@@ -49,6 +49,7 @@ export const entry = {
   rate: {
     suggested:
       'Selon votre taux enregistré. Saisissez le montant réellement reçu.',
+    asBefore: 'Au même taux qu’avant. Saisissez le montant réellement reçu.',
     useStored: 'Utiliser le taux enregistré',
     far: 'C’est loin de votre taux enregistré, {{rate}}. Vérifiez la virgule des deux montants.',
     keep: 'Garder ce taux',

@@ -47,6 +47,7 @@ export const entry = {
   repeat: 'Repetir',
   rate: {
     suggested: 'Pela sua cotação salva. Digite o que realmente chegou.',
+    asBefore: 'Pela mesma cotação de antes. Digite o que realmente chegou.',
     useStored: 'Usar cotação salva',
     far: 'Isso está longe da sua cotação salva, {{rate}}. Confira a vírgula nos dois valores.',
     keep: 'Salvar como minha cotação',

@@ -66,7 +66,7 @@ function TransactionRow({
       title={note || (category?.name ?? '')}
       subtitle={joinDetails(
         date,
-        note && category?.name,
+        note !== category?.name && note && category?.name,
         !sideOf && account?.name,
       )}
       leading={

@@ -4,11 +4,14 @@ import { type Entry, isTransfer } from '../../ledger/entries';
 import { useQuickSave } from './useQuickSave';
 
 /** Deletes at once and offers Undo. Resolves with whether it did. */
-export function useDeleteEntry(): (entry: Entry) => Promise<boolean> {
+export function useDeleteEntry(): (
+  entry: Entry,
+  onDeleted?: () => void,
+) => Promise<boolean> {
   const { t } = useTranslation();
   const { save } = useQuickSave();
   return useCallback(
-    entry =>
+    (entry, onDeleted) =>
       save(
         { remove: { entries: [entry] } },
         t(
@@ -16,6 +19,7 @@ export function useDeleteEntry(): (entry: Entry) => Promise<boolean> {
             ? 'pickers.transferDeleted'
             : 'pickers.transactionDeleted',
         ),
+        onDeleted,
       ),
     [save, t],
   );

@@ -10,8 +10,15 @@ export const UNDO_MS = 5000;
 export const ERROR_MS = 15_000;
 
 interface QuickSave {
-  /** Resolves with whether it saved. With a message, a toast then offers Undo. */
-  save(plan: Plan, undoMessage?: string): Promise<boolean>;
+  /**
+   * Resolves with whether the first try saved; `onSaved` also follows a Retry.
+   * With a message, a toast then offers Undo.
+   */
+  save(
+    plan: Plan,
+    undoMessage?: string,
+    onSaved?: () => void,
+  ): Promise<boolean>;
   offerUndo(message: string, undo: Change): void;
 }
 
@@ -28,18 +35,23 @@ export function useQuickSave(): QuickSave {
       });
     }
 
-    async function save(plan: Plan, undoMessage?: string): Promise<boolean> {
+    async function save(
+      plan: Plan,
+      undoMessage?: string,
+      onSaved?: () => void,
+    ): Promise<boolean> {
       try {
         const undo = await store.save(plan);
         if (undoMessage) {
           offerUndo(undoMessage, undo);
         }
+        onSaved?.();
         return true;
       } catch (error) {
         const { message, canRetry } = describeSaveProblem(error, t);
         const retry = {
           label: t('common.retry'),
-          onPress: () => save(plan, undoMessage),
+          onPress: () => save(plan, undoMessage, onSaved),
         };
         showToast({
           message,

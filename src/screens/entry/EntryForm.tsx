@@ -13,6 +13,7 @@ import { SaveButton } from '../common/SaveButton';
 import { useDeleteEntry } from '../common/useDeleteEntry';
 import { useDiscardGuard } from '../common/useDiscardGuard';
 import { useFormSave } from '../common/useFormSave';
+import { usePostingLabel } from '../recurring/hooks/usePostingLabel';
 import { DateAndNote } from './components/DateAndNote';
 import { StoredActions } from './components/StoredActions';
 import { TransactionSection } from './components/TransactionSection';
@@ -45,6 +46,8 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
   const deleting = useRef(false);
   const { type } = values;
   const plan = planOf(values);
+  const repeats = type === 'transfer' && values.repeat !== null;
+  const saveLabel = usePostingLabel(ledger, repeats ? values : null);
 
   const onChange: ChangeValues = patch =>
     form.setValues(patch, { shouldDirty: true });
@@ -62,7 +65,9 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
       Keyboard.dismiss();
     } else if (await saving.run(() => commit(plan))) {
       close();
-      showToast({ message: t(`entry.saved.${type}`) });
+      showToast({
+        message: t(repeats ? 'recurring.saved' : `entry.saved.${type}`),
+      });
     }
   }
 
@@ -72,11 +77,7 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
       return;
     }
     deleting.current = true;
-    if (await deleteEntry(entry)) {
-      close();
-    } else {
-      deleting.current = false;
-    }
+    deleting.current = await deleteEntry(entry, close);
   }
 
   const fields = { ledger, values, onChange, showErrors };
@@ -99,7 +100,11 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
             error={showErrors && !plan ? t('entry.checkFields') : undefined}
             testID="entry"
           />
-          <SaveButton saving={saving} onPress={form.handleSubmit(submit)} />
+          <SaveButton
+            saving={saving}
+            label={saveLabel}
+            onPress={form.handleSubmit(submit)}
+          />
         </>
       }
     >

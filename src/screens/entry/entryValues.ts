@@ -8,6 +8,7 @@ import { usualRoute } from '../../ledger/transferRoute';
 import type { Repeat } from '../recurring/components/ScheduleFields';
 import {
   blankTransfer,
+  repeatedValuesOf,
   type TransferValues,
   transferValuesOf,
 } from './transferValues';
@@ -57,13 +58,14 @@ export function valuesOf(
   ledger: Ledger,
   entry: Entry,
   locale: string,
+  readTerms = transferValuesOf,
 ): EntryValues {
   const { date, note } = entry;
   if (isTransfer(entry)) {
     const terms = { ...entry, fee: feeOf(ledger, entry) ?? null };
     return {
       ...blankValues(ledger, { type: 'transfer' }, date),
-      ...transferValuesOf(ledger, terms, locale),
+      ...readTerms(ledger, terms, locale),
       note,
       accountId: entry.fromAccountId,
     };
@@ -92,5 +94,9 @@ export function duplicateValues(
   locale: string,
   today: Day,
 ): EntryValues {
-  return { ...valuesOf(ledger, entry, locale), date: today, photo: null };
+  return {
+    ...valuesOf(ledger, entry, locale, repeatedValuesOf),
+    date: today,
+    photo: null,
+  };
 }

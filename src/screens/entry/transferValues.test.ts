@@ -4,6 +4,7 @@ import {
   arriving,
   blankTransfer,
   readTransfer,
+  repeatedValuesOf,
   swapped,
   type TransferValues,
   transferValuesOf,
@@ -45,6 +46,27 @@ it('takes what was typed over a stored rate, even an emptied field', () => {
   expect(
     amounts(form('BYN', 'USD', { amount: '163.42', received: '' })),
   ).toBeNull();
+});
+
+it('keeps a repeated transfer’s rate when the amount sent changes, until something is typed', () => {
+  const terms = {
+    fromAccountId: 'EUR',
+    toAccountId: 'JPY',
+    amountMinor: 10000,
+    toAmountMinor: 15001,
+    fee: null,
+  };
+  const again = repeatedValuesOf(ledger, terms, 'en-US');
+  expect(amounts(again)).toEqual([10000, 15001]);
+  expect(amounts({ ...again, amount: '50' })).toEqual([5000, 7501]);
+  expect(amounts({ ...again, amount: '50', received: '7000' })).toEqual([
+    5000, 7000,
+  ]);
+  expect(amounts({ ...again, toId: 'USD' })).toEqual([10000, 10875]);
+  expect(amounts({ ...again, toId: 'INR' })).toBeNull();
+  expect(amounts({ ...again, ...swapped(again, read(again)) })).toEqual([
+    15001, 10000,
+  ]);
 });
 
 it('suggests exactly with 0, 2 and 3 decimals', () => {

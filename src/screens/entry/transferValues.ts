@@ -1,16 +1,19 @@
 import { parseAmount } from '../../ledger/amountInput';
 import { currencyOf, findById, type Ledger } from '../../ledger/ledger';
-import { amountToText } from '../../ledger/money';
+import { amountToText, scaleAmount } from '../../ledger/money';
 import { convert } from '../../ledger/rates';
 import type { TransferTerms } from '../../ledger/transferEdits';
 import type { TransferSketch } from '../../ledger/transferPreview';
+import type { Money } from '../../ledger/transferRates';
 import type { Route } from '../../ledger/transferRoute';
 
 /** A transfer's fields, with amounts as they were typed. */
 export interface TransferValues extends Route {
   amount: string;
-  /** Null until it is typed, and until then it follows the stored rate. */
+  /** Null until it is typed, and until then it follows the precedent or the stored rate. */
   received: string | null;
+  /** The amounts of the transfer or rule that this one repeats. */
+  precedent: { sent: Money; received: Money } | null;
   /** Null while the fee's fields are closed. */
   fee: string | null;
   /** Null stands for "Fees". */
@@ -25,6 +28,8 @@ export interface TransferReading extends TransferSketch {
   toCurrency: string | null;
   /** What the stored rate makes of the amount; empty without either. */
   suggestion: string;
+  /** What the precedent's rate makes of it; empty unless that is between the same currencies. */
+  asBefore: string;
   /** Null while a field is missing or wrong. */
   terms: TransferTerms | null;
 }
@@ -34,6 +39,7 @@ export function blankTransfer(route: Route): TransferValues {
     ...route,
     amount: '',
     received: null,
+    precedent: null,
     fee: null,
     feeCategoryId: null,
     keepRate: false,
@@ -56,10 +62,47 @@ export function transferValuesOf(
       currency === toCurrency
         ? null
         : amountToText(terms.toAmountMinor, toCurrency, locale),
+    precedent: null,
     fee: fee && amountToText(fee.amountMinor, currency, locale),
     feeCategoryId: fee?.categoryId ?? null,
     keepRate: false,
   };
+}
+
+/** The same transfer once more. Its received amount is not yet a fact, so it follows the amount sent. */
+export function repeatedValuesOf(
+  ledger: Ledger,
+  terms: TransferTerms,
+  locale: string,
+): TransferValues {
+  const on = (accountId: string, minor: number): Money => ({
+    minor,
+    currency: currencyOf(ledger, accountId),
+  });
+  return {
+    ...transferValuesOf(ledger, terms, locale),
+    received: null,
+    precedent: {
+      sent: on(terms.fromAccountId, terms.amountMinor),
+      received: on(terms.toAccountId, terms.toAmountMinor),
+    },
+  };
+}
+
+function atRateOf(
+  precedent: TransferValues['precedent'],
+  sent: Money,
+  toCurrency: string | null,
+): number | null {
+  if (
+    precedent?.sent.currency !== sent.currency ||
+    precedent.received.currency !== toCurrency
+  ) {
+    return null;
+  }
+  const { received } = precedent;
+  const minor = scaleAmount(sent.minor, received.minor, precedent.sent.minor);
+  return Number.isSafeInteger(minor) ? minor : null;
 }
 
 export function readTransfer(
@@ -78,13 +121,17 @@ export function readTransfer(
   };
 
   const amountMinor = read(values.amount, currency);
-  const converted =
-    toCurrency &&
-    convert(amountMinor, currency, toCurrency, ledger.exchangeRates);
-  const suggestion =
-    toCurrency && converted ? amountToText(converted, toCurrency, locale) : '';
+  const converted = toCurrency
+    ? convert(amountMinor, currency, toCurrency, ledger.exchangeRates)
+    : null;
+  const write = (minor: number | null): string =>
+    toCurrency && minor ? amountToText(minor, toCurrency, locale) : '';
+  const suggestion = write(converted);
+  const asBefore = write(
+    atRateOf(values.precedent, { minor: amountMinor, currency }, toCurrency),
+  );
   const toAmountMinor = toCurrency
-    ? read(values.received ?? suggestion, toCurrency)
+    ? read(values.received ?? (asBefore || suggestion), toCurrency)
     : amountMinor;
   const fee = parseAmount(values.fee ?? '', currency, locale);
   const feeMinor = fee.ok ? fee.minor : 0;
@@ -92,7 +139,7 @@ export function readTransfer(
     amountMinor > 0 && toAmountMinor > 0 && (fee.ok || fee.problem === 'empty');
 
   return {
-    ...{ from, to, currency, toCurrency, suggestion },
+    ...{ from, to, currency, toCurrency, suggestion, asBefore },
     ...{ amountMinor, toAmountMinor, feeMinor },
     terms:
       from && to && from !== to && amountsHold
@@ -110,11 +157,12 @@ export function readTransfer(
   };
 }
 
-/** Turns the route round. Two amounts that were both typed stay with their currencies. */
+/** Turns the route round. Two amounts that were both typed or repeated stay with their currencies. */
 export function swapped(
-  { fromId, toId, amount, received }: TransferValues,
-  { toCurrency }: TransferReading,
+  { fromId, toId, amount, received: typed }: TransferValues,
+  { toCurrency, asBefore }: TransferReading,
 ): Partial<TransferValues> {
+  const received = typed ?? asBefore;
   const amounts =
     toCurrency && received
       ? { amount: received, received: amount || null }

@@ -2,7 +2,7 @@ import { currencyOf, findById, type Ledger } from '../../ledger/ledger';
 import { amountToText } from '../../ledger/money';
 import type { RecurringRule } from '../../ledger/schema';
 import { blankValues, type EntryValues } from '../entry/entryValues';
-import { transferValuesOf } from '../entry/transferValues';
+import { repeatedValuesOf } from '../entry/transferValues';
 import type { Repeat } from './components/ScheduleFields';
 
 /** The entry that a rule repeats: its date is the start and its note the rule's name. */
@@ -24,7 +24,7 @@ export function ruleValuesOf(
   };
   if (rule.kind === 'transfer') {
     const terms = { ...rule, fromAccountId: accountId };
-    return { ...values, ...transferValuesOf(ledger, terms, locale) };
+    return { ...values, ...repeatedValuesOf(ledger, terms, locale) };
   }
   return {
     ...values,

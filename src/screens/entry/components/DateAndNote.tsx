@@ -4,7 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DateField } from '../../../components/forms/DateField';
 import { TextField } from '../../../components/forms/TextField';
 import { Row } from '../../../components/ui/Row';
+import { addToDay } from '../../../ledger/calendar';
 import { MAX_LENGTH, transactionSchema } from '../../../ledger/schema';
+import { useToday } from '../../../state/useToday';
 import { useFieldRules } from '../../common/useFieldRules';
 import type { SectionProps } from './sectionProps';
 
@@ -25,12 +27,20 @@ export function DateAndNote({
   // A transfer has the most to fit on one screen.
   const sideBySide = type === 'transfer' && !long;
   const tooLong = rules.check(transactionSchema.shape.note, note.trim());
+  const today = useToday();
+  const shortcut = {
+    label: t(date === today ? 'common.yesterday' : 'common.today'),
+    onPress: () =>
+      onChange({ date: date === today ? addToDay(today, -1) : today }),
+    testID: 'date-shortcut',
+  };
   return (
     <Row wrap align="flex-start">
       <View style={[styles.column, basis]}>
         <DateField
           label={t('common.date')}
           testID="entry-date"
+          action={shortcut}
           value={date}
           onChange={day => onChange({ date: day })}
         />

@@ -65,11 +65,9 @@ export function RuleActions({
   const { save } = useQuickSave();
   const pauseOrResume = usePauseOrResume(rule);
 
-  async function remove(): Promise<void> {
+  function remove(): void {
     const message = t('recurring.deleted', { name: rule.name });
-    if (await save(ledger => deleteRule(ledger, rule.id), message)) {
-      onDeleted();
-    }
+    void save(ledger => deleteRule(ledger, rule.id), message, onDeleted);
   }
 
   return (

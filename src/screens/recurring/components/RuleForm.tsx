@@ -21,7 +21,7 @@ import type { ChangeValues, EntryValues } from '../../entry/entryValues';
 import { useSteadyLedger } from '../../entry/hooks/useSteadyLedger';
 import { readTransfer } from '../../entry/transferValues';
 import { describePosted } from '../describePosted';
-import { useOutlook } from '../hooks/useOutlook';
+import { usePostingLabel } from '../hooks/usePostingLabel';
 import { useRulePlan } from '../hooks/useRulePlan';
 import { fallbackName, type RuleValues } from '../ruleValues';
 import { HeldNotice, RuleActions } from './RuleActions';
@@ -55,13 +55,7 @@ export function RuleForm({ initial, ruleId }: RuleFormProps): ReactElement {
   const acrossCurrencies =
     type === 'transfer' &&
     readTransfer(ledger, values, locale).toCurrency !== null;
-  const { count } = useOutlook(
-    { ...values.repeat, startDate: values.date },
-    ruleId,
-  );
-  // The notice that says so can be out of view, but the button never is.
-  const postsMany =
-    count > 1 && values.repeat.autoPost && !acrossCurrencies && !idle;
+  const saveLabel = usePostingLabel(ledger, idle ? null : values, ruleId);
   const tooLong = note.trim() && check(billRuleSchema.shape.name, note);
 
   const onChange: ChangeValues = patch =>
@@ -102,7 +96,7 @@ export function RuleForm({ initial, ruleId }: RuleFormProps): ReactElement {
       footer={
         <SaveButton
           saving={saving}
-          label={postsMany ? t('recurring.saveAndPost', { count }) : undefined}
+          label={saveLabel}
           onPress={form.handleSubmit(submit)}
         />
       }
