@@ -141,7 +141,10 @@ test('several entries move to another category, after a failed write, and back w
   const lunch = expense('2027-01-03', 1200);
   const ledger = ledgerWith([sent, fee, lunch, expense('2027-01-02', 3000)]);
   await startWithLedger(page, ledger, '/spending/category/food');
-  await tap(page, 'entries-select', `entry-${fee.id}`, `entry-${lunch.id}`);
+  await tap(page, 'sort', 'option-size');
+  await expect(shown(page, `entry-${fee.id}`)).toBeInViewport({ ratio: 1 });
+  await shown(page, `entry-${fee.id}`).click({ delay: 900 });
+  await tap(page, `entry-${lunch.id}`);
   await expect(page.getByText('2 selected · €13.00')).toBeVisible();
 
   await setStorageFull(page, true);
@@ -152,6 +155,7 @@ test('several entries move to another category, after a failed write, and back w
 
   await tap(page, 'toast-action');
   await expect(shown(page, 'toast')).toContainText('Moved 2 entries to rent');
+  await expect(page.getByTestId('entries-move')).toHaveCount(0);
   await expect(shown(page, 'drill-total')).toHaveText('€30.00');
   await tap(page, 'toast-action');
   await expect(shown(page, 'drill-total')).toHaveText('€43.00');

@@ -20,7 +20,7 @@ import { EntryRow, type EntryRowProps } from './EntryRow';
 import { useDeleteEntry } from './useDeleteEntry';
 
 export interface EntryListHandle {
-  scrollTo(offset: number): void;
+  scrollTo(offset: number, animated: boolean): void;
 }
 
 interface EntryListProps<Item extends { entry: Entry }> {
@@ -63,8 +63,8 @@ export function EntryList<Item extends { entry: Entry }>({
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
   useImperativeHandle(ref, () => ({
-    scrollTo: offset =>
-      list.current?.scrollToOffset({ offset, animated: true }),
+    scrollTo: (offset, animated) =>
+      list.current?.scrollToOffset({ offset, animated }),
   }));
   const rows = useMemo(
     () =>

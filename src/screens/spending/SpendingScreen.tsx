@@ -33,7 +33,7 @@ export function SpendingScreen(): ReactElement {
         startDay={monthStartDay}
         onChange={next => show({ ...scope, period: next })}
       />
-      <FilteredOverview scope={scope} onChange={show} />
+      <FilteredOverview offersExport scope={scope} onChange={show} />
     </PushedScreen>
   );
 }

@@ -20,6 +20,7 @@ import { ChangeSummary } from './ChangeSummary';
 interface DonutCardProps {
   overview: Overview;
   scope: OverviewScope;
+  offersExport: boolean;
   selected: Slice | undefined;
   onSelect: (id: string | null) => void;
   onOpen: (slice: Slice) => void;
@@ -29,6 +30,7 @@ interface DonutCardProps {
 export function DonutCard({
   overview,
   scope,
+  offersExport,
   selected,
   onSelect,
   onOpen,
@@ -57,7 +59,7 @@ export function DonutCard({
           />
         </View>
       )}
-      {rows.length > 0 && (
+      {offersExport && rows.length > 0 && (
         <View style={[styles.corner, styles.right]}>
           <IconButton
             icon="share-outline"

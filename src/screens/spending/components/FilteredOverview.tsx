@@ -14,12 +14,15 @@ const KINDS = ['expense', 'income'] as const;
 interface FilteredOverviewProps {
   scope: OverviewScope;
   onChange: (scope: OverviewScope) => void;
+  /** For a screen without an export button of its own. */
+  offersExport?: boolean;
 }
 
 /** The choice of kind and accounts, over the figures. */
 export function FilteredOverview({
   scope,
   onChange,
+  offersExport = false,
 }: FilteredOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { monthStartDay } = useSettings();
@@ -45,7 +48,7 @@ export function FilteredOverview({
         />
       </Row>
       <WhenLoaded range={rangeRead(scope.period, monthStartDay)}>
-        <OverviewFigures scope={scope} />
+        <OverviewFigures scope={scope} offersExport={offersExport} />
       </WhenLoaded>
     </>
   );

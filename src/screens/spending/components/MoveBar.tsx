@@ -57,15 +57,13 @@ export function MoveBar({
       chosen.some(({ entry }) => entry.categoryId !== category.id),
   );
 
-  async function move({ id, name }: Category): Promise<void> {
+  function move({ id, name }: Category): void {
     const ids = new Set(movingTo(id));
-    const saved = await save(
+    void save(
       ledger => moveToCategory(ledger, { range, ids }, id, currentInstant()),
       t('spending.entries.moved', { count: ids.size, name }),
+      () => onPick(null),
     );
-    if (saved) {
-      onPick(null);
-    }
   }
 
   return (

@@ -19,8 +19,10 @@ import { RatesCard } from './RatesCard';
 /** The overview's cards. They share one selection, which lasts from period to period. */
 export function OverviewFigures({
   scope,
+  offersExport,
 }: {
   scope: OverviewScope;
+  offersExport: boolean;
 }): ReactElement {
   const ledger = useLedger();
   const navigation = useAppNavigation();
@@ -42,7 +44,7 @@ export function OverviewFigures({
   const selection = { selected, onSelect: select, onOpen: open };
   return (
     <>
-      <DonutCard overview={overview} scope={scope} {...selection} />
+      <DonutCard {...{ overview, scope, offersExport }} {...selection} />
       <LeftOutNotices breakdown={breakdownOf(ledger, scope)} />
       {rows.length === 0 ? (
         <NothingYet scope={scope} />

@@ -61,6 +61,12 @@ export function ValuedEntryList({
   );
   const dayTotals = useMemo(() => totalsByDay(items), [items]);
 
+  // The new order is read from its start, which lies below the cards.
+  function sortBy(next: EntryOrder): void {
+    setOrder(next);
+    list.current?.scrollTo(cardsHeight, false);
+  }
+
   function toggle(id: string): void {
     const next = new Set(picked);
     if (!next.delete(id)) {
@@ -115,7 +121,7 @@ export function ValuedEntryList({
                 setCardsHeight(nativeEvent.layout.height)
               }
             >
-              {children(() => list.current?.scrollTo(cardsHeight))}
+              {children(() => list.current?.scrollTo(cardsHeight, true))}
             </Stack>
             {items.length > 0 && (
               <Row gap="sm" wrap style={styles.heading}>
@@ -125,7 +131,7 @@ export function ValuedEntryList({
                 <SortChip
                   orders={ENTRY_ORDERS}
                   value={order}
-                  onChange={setOrder}
+                  onChange={sortBy}
                 />
                 <Chip
                   label={t('spending.entries.select')}
