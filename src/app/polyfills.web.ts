@@ -1,5 +1,3 @@
-import { config } from 'zod';
-
 // Browsers have what the phone's polyfills add. But the page's content security
-// policy forbids eval, which zod would otherwise try.
-config({ jitless: true });
+// policy forbids eval, so zod has to be set up before any other schema is built.
+import '../ledger/schema';

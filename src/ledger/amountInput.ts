@@ -45,7 +45,7 @@ function splitAt(text: string, index: number): TypedNumber | null {
 }
 
 /** Reads an unsigned number with either decimal mark and any grouping; null if it is none. */
-export function parseNumber(typed: string, locale: string): TypedNumber | null {
+function parseNumber(typed: string, locale: string): TypedNumber | null {
   const plain = toPlainCharacters(typed);
   // The Arabic decimal mark is never ambiguous.
   const text = plain.replace('٫', '.');

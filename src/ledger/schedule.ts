@@ -26,7 +26,7 @@ export interface RulePeriod {
 }
 
 /** Drops the periods before today. It never moves back, so a clock set back repeats nothing. */
-export function continuedFromToday(
+function continuedFromToday(
   rule: RecurringRule,
   today: Day,
 ): RecurringRule {

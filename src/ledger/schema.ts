@@ -27,7 +27,7 @@ export const LOCK_DELAYS = [0, 60, 300] as const;
 export const LAST_START_DAY = 28;
 
 /** Each rule's message is one of these, for the screens to translate. */
-export const FIELD_PROBLEMS = [
+const FIELD_PROBLEMS = [
   'required',
   'tooLong',
   'notWhole',
@@ -156,7 +156,7 @@ export const billRuleSchema = schedule.extend({
   categoryId: id,
 });
 
-export const transferRuleSchema = schedule.extend({
+const transferRuleSchema = schedule.extend({
   kind: z.literal('transfer'),
   categoryId: z.null().default(null),
   toAccountId: id,

@@ -15,7 +15,7 @@ export const LANGUAGE_OPTIONS: Option[] = LANGUAGES.map(({ code, name }) => ({
   label: name,
 }));
 
-export function archivedLast<Item extends { archived: boolean }>(
+function archivedLast<Item extends { archived: boolean }>(
   records: readonly Item[],
 ): Item[] {
   return [...records].sort((a, b) => Number(a.archived) - Number(b.archived));
