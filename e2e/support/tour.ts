@@ -139,6 +139,7 @@ async function entries(tour: Tour) {
   await look('scanned', 'receipt-photo');
   await peek('photo', 'receipt-photo');
   await open('entry errors', 'save', 'entry-category-error');
+  await expect(page.getByTestId('entry-amount-error')).toBeInViewport();
 
   await page.goto('/transfer/new');
   await choose(page, 'transfer-from', bank);

@@ -49,7 +49,8 @@ export function TabBar({
           variant="caption"
           colour={colour}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
+          // As in the system's tab bars: five places leave no room to grow.
+          maxFontSizeMultiplier={1}
         >
           {t(`navigation.${name}`)}
         </AppText>

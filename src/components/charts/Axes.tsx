@@ -6,19 +6,16 @@ import { space, typography } from '../../theme';
 import { useFormats } from '../format/useFormats';
 import { AppText } from '../ui/AppText';
 import { widthInEms } from '../ui/fittedFontSize';
-import { useTextScale } from '../ui/useTextScale';
+import { CONFINED_TEXT_SCALE, useTextScale } from '../ui/useTextScale';
 import { labelledSteps, type Scale, type Step } from './plotLayout';
 
-// Larger axis text would leave no room for the chart; the readout scales in full.
-const MAX_TEXT_SCALE = 1.3;
-
-const LINE = typography.caption.lineHeight * MAX_TEXT_SCALE;
+const LINE = typography.caption.lineHeight * CONFINED_TEXT_SCALE;
 const LABEL_BOX = 120;
 
 export const STEP_AXIS_HEIGHT = Math.ceil(LINE);
 
 function useWidest(labels: readonly string[]): number {
-  const textScale = useTextScale(MAX_TEXT_SCALE);
+  const textScale = useTextScale(CONFINED_TEXT_SCALE);
   const size = typography.caption.fontSize * textScale;
   return Math.ceil(Math.max(1, ...labels.map(widthInEms)) * size);
 }
@@ -68,7 +65,7 @@ export function Axes({ axis, steps, scale }: AxesProps): ReactElement {
           key={index}
           variant="caption"
           colour="muted"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
           style={style}
         >
           {text}

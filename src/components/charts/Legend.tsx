@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Colour, colourValue, radius, space } from '../../theme';
 import { AppText } from '../ui/AppText';
-import { useTextScale } from '../ui/useTextScale';
+import { useIsLargeText } from '../ui/useTextScale';
 
 export interface Series {
   label: string;
@@ -52,7 +52,7 @@ interface LegendProps {
 }
 
 export function Legend({ items, grid }: LegendProps): ReactElement {
-  const column = useTextScale() > 1.2 ? styles.whole : styles.half;
+  const column = useIsLargeText() ? styles.whole : styles.half;
   return (
     <View style={[styles.legend, grid && styles.grid]}>
       {items.map((item, index) => (
@@ -66,6 +66,7 @@ export function Legend({ items, grid }: LegendProps): ReactElement {
 
 const styles = StyleSheet.create({
   legend: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: space.lg,

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { linePath } from '../../formats/chartGeometry';
 import { radius, tint, TOUCH_TARGET } from '../../theme';
+import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Axes, STEP_AXIS_HEIGHT, useValueAxis } from './Axes';
 import { Drawing } from './Drawing';
@@ -69,6 +70,7 @@ export function Plot({
   const width = fullWidth - axis.width;
   const scale = scaleOf(ticks, readings.length, width, height);
   const touched = readings.findIndex(reading => reading.id === touchedId);
+  const isDense = width > 0 && scale.band < TOUCH_TARGET;
   const shown = readings[touched];
 
   // Only a sideways drag is taken, so the page still scrolls from here.
@@ -145,9 +147,11 @@ export function Plot({
           />
         )}
       </View>
-      {legend.length > 0 && <Legend items={legend} />}
-      {width > 0 && scale.band < TOUCH_TARGET && (
-        <ReadingList {...{ label, readings, onPress, testID }} />
+      {(legend.length > 0 || isDense) && (
+        <Row wrap justify="space-between">
+          {legend.length > 0 && <Legend items={legend} />}
+          {isDense && <ReadingList {...{ label, readings, onPress, testID }} />}
+        </Row>
       )}
     </Stack>
   );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { ListRow } from '../ui/ListRow';
-import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { TextLink } from '../ui/TextLink';
 import { LegendEntry } from './Legend';
@@ -54,7 +53,7 @@ export function ReadingList({
   }
 
   return (
-    <Row>
+    <>
       <TextLink
         label={t('charts.asList')}
         icon="list-outline"
@@ -76,7 +75,7 @@ export function ReadingList({
           contentContainerStyle={styles.list}
         />
       </Sheet>
-    </Row>
+    </>
   );
 }
 

@@ -8,15 +8,11 @@ import {
 import MaskInput from 'react-native-mask-input';
 import { parseAmount } from '../../ledger/amountInput';
 import { amountToText } from '../../ledger/money';
-import {
-  type Colour,
-  colourValue,
-  fonts,
-  space,
-  typography,
-} from '../../theme';
+import { type Colour, colourValue, fonts, space } from '../../theme';
 import { useFormats } from '../format/useFormats';
 import { AppText } from '../ui/AppText';
+import { useFittedSize } from '../ui/useFittedSize';
+import { CONFINED_TEXT_SCALE } from '../ui/useTextScale';
 import { Field, type FieldProps } from './Field';
 import { boxStyle, fieldStyles, inputLook } from './fieldStyles';
 import { useFocus } from './useFocus';
@@ -39,9 +35,6 @@ interface AmountFieldProps
   ref?: Ref<TextInput>;
 }
 
-/** More characters than this would overflow a small phone at the hero size. */
-const HERO_LENGTH = 9;
-
 export function AmountField({
   label,
   hint,
@@ -59,7 +52,11 @@ export function AmountField({
   const formats = useFormats();
   const { focused, handlers } = useFocus(onBlur);
   const parsed = parseAmount(value, currency, formats.locale);
-  const size = typography[value.length > HERO_LENGTH ? 'title' : 'hero'];
+  const { fontSize, onLayout } = useFittedSize(
+    value,
+    hero ? 'hero' : 'body',
+    space.md,
+  );
   return (
     <Field {...{ label, hint, error, action, testID }}>
       <View style={boxStyle(error, focused)}>
@@ -69,7 +66,9 @@ export function AmountField({
           {...input}
           {...handlers}
           aria-label={`${label}, ${currency}`}
+          accessibilityHint={error ?? hint}
           testID={testID}
+          onLayout={onLayout}
           value={value}
           onChangeText={text => onChange(text)}
           placeholder={amountToText(0, currency, formats.locale)}
@@ -77,8 +76,8 @@ export function AmountField({
           autoComplete="off"
           style={[
             fieldStyles.input,
-            { color: colourValue(colour) },
-            hero && [styles.hero, { fontSize: size.fontSize }],
+            { color: colourValue(colour), fontSize },
+            hero && styles.hero,
           ]}
         />
         <View style={styles.unit}>
@@ -94,6 +93,7 @@ export function AmountField({
               variant="caption"
               colour="muted"
               align="right"
+              maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
               testID={testID && `${testID}-understood`}
             >
               {formats.money(parsed.minor, currency)}

@@ -5,6 +5,7 @@ import type { Action } from '../ui/action';
 import { AppText } from '../ui/AppText';
 import type { IconName } from '../ui/Icon';
 import { TextLink } from '../ui/TextLink';
+import { useTextRoom } from '../ui/useTextScale';
 import { FieldError } from './FieldError';
 
 export interface FieldProps {
@@ -27,10 +28,11 @@ export function Field({
   testID,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  const room = useTextRoom(72);
   return (
     <View style={styles.field}>
       <View style={styles.heading}>
-        <AppText variant="label" colour="muted" style={styles.text}>
+        <AppText variant="label" colour="muted" style={room}>
           {label}
         </AppText>
         {action && <TextLink {...action} />}
@@ -51,9 +53,9 @@ const styles = StyleSheet.create({
   // Above the control, which the link's target reaches over.
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    columnGap: space.md,
     zIndex: 1,
   },
-  text: { flex: 1 },
 });

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { useAnnouncement } from '../ui/useAnnouncement';
+import { RevealContext } from '../ui/useReveal';
 
 interface FieldErrorProps {
   error: string | undefined;
@@ -15,9 +16,16 @@ export function FieldError({
   error,
   testID,
 }: FieldErrorProps): ReactElement | null {
+  const view = useRef<View>(null);
+  const reveal = useContext(RevealContext);
   useAnnouncement(error);
+  useEffect(() => {
+    if (error && view.current) {
+      reveal?.(view.current);
+    }
+  }, [error, reveal]);
   return error ? (
-    <View style={styles.error}>
+    <View ref={view} collapsable={false} style={styles.error}>
       <Icon name="alert-circle" size={16} colour="danger" />
       <AppText
         variant="detail"

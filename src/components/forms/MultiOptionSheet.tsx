@@ -35,7 +35,7 @@ export function MultiOptionSheet<Id extends string>({
       scroll={false}
       tall={isLong(options)}
       footer={
-        <Row>
+        <Row wrap>
           <Button
             grow
             variant="secondary"

@@ -42,6 +42,7 @@ export function PickerField({
     >
       <Touchable
         label={[field.label, shown, detail].filter(Boolean).join(', ')}
+        accessibilityHint={field.error ?? field.hint}
         testID={field.testID}
         disabled={disabled}
         onPress={onPress}

@@ -59,6 +59,7 @@ export function TextField({
           {...input}
           {...handlers}
           aria-label={label}
+          accessibilityHint={error ?? hint}
           testID={testID}
           autoComplete="off"
           secureTextEntry={secure && !revealed}

@@ -16,6 +16,7 @@ import type { Action } from './action';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useTextRoom } from './useTextScale';
 
 const INK = {
   primary: colours.onAccent,
@@ -33,7 +34,7 @@ interface ButtonProps extends Action {
   busy?: boolean;
   disabled?: boolean;
   compact?: boolean;
-  /** Shares a row equally with its neighbours. */
+  /** Shares a row equally with its neighbours; a wrapping row stacks them for large text. */
   grow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -48,6 +49,7 @@ export function Button({
   style,
   ...action
 }: ButtonProps): ReactElement {
+  const share = useTextRoom(112);
   const ink = INK[variant];
   return (
     <Touchable
@@ -58,7 +60,7 @@ export function Button({
         styles.button,
         styles[variant],
         compact && styles.compact,
-        grow && styles.grow,
+        grow && share,
         style,
       ]}
     >
@@ -91,7 +93,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md },
-  grow: { flex: 1 },
+
   label: { flexShrink: 1 },
   primary: { backgroundColor: colours.accent },
   secondary: { backgroundColor: colours.raised },

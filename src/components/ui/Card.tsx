@@ -4,6 +4,7 @@ import { colours, radius, space } from '../../theme';
 import type { Action } from './action';
 import { AppText } from './AppText';
 import { TextLink } from './TextLink';
+import { TitleRow } from './TitleRow';
 
 interface CardProps {
   title?: string;
@@ -29,12 +30,9 @@ export function Card({
     <View testID={testID} style={[styles.card, list && styles.list, style]}>
       {title !== undefined && (
         <View style={list && styles.listHeading}>
-          <View style={styles.heading}>
-            <AppText variant="heading" role="heading" style={styles.title}>
-              {title}
-            </AppText>
+          <TitleRow title={title}>
             {action && <TextLink {...action} />}
-          </View>
+          </TitleRow>
           {subtitle ? (
             <AppText variant="detail" colour="muted">
               {subtitle}
@@ -55,7 +53,6 @@ const styles = StyleSheet.create({
     backgroundColor: colours.card,
   },
   list: { gap: 0, paddingVertical: space.xs },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+
   listHeading: { paddingTop: space.md, paddingBottom: space.xs },
-  title: { flex: 1 },
 });

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type Role, StyleSheet, View } from 'react-native';
 import { type Colour, colours, radius, space } from '../../theme';
 import type { Action } from './action';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useTextScale';
 
 interface ChipProps extends Action {
   /** Leave out for a chip that acts instead of toggling. */
@@ -13,6 +14,8 @@ interface ChipProps extends Action {
   iconColour?: Colour;
   trailingIcon?: IconName;
   disabled?: boolean;
+  /** `radio` where choosing one chip unchooses the others. */
+  role?: Role;
 }
 
 export function Chip({
@@ -20,15 +23,17 @@ export function Chip({
   icon,
   iconColour = 'muted',
   trailingIcon,
+  role = selected === undefined ? 'button' : 'checkbox',
   ...action
 }: ChipProps): ReactElement {
+  const isLarge = useIsLargeText();
   const ink = selected ? 'onAccent' : 'text';
   return (
     <Touchable
       {...action}
-      role={selected === undefined ? 'button' : 'checkbox'}
+      role={role}
       aria-checked={selected}
-      style={styles.target}
+      style={[styles.target, !isLarge && styles.short]}
     >
       <View style={[styles.pill, selected && styles.selected]}>
         {icon && (
@@ -37,7 +42,7 @@ export function Chip({
         <AppText
           variant="label"
           colour={ink}
-          numberOfLines={1}
+          numberOfLines={isLarge ? 2 : 1}
           style={styles.label}
         >
           {action.label}
@@ -49,7 +54,12 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: 260 },
+  target: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
+  short: { maxWidth: 260 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Colour } from '../../theme';
 import { AppText } from './AppText';
 import { FitText } from './FitText';
+import { useTextRoom } from './useTextScale';
 
 interface FigureProps {
   label: string;
   value: string;
   detail?: string;
   colour?: Colour;
-  /** A card's main figure. Any other shares a `Row` equally with its neighbours. */
+  /** A card's main figure. Any other shares a wrapping `Row` equally with its neighbours. */
   hero?: boolean;
   /** Goes on the figure alone. */
   testID?: string;
@@ -24,8 +25,9 @@ export function Figure({
   hero,
   testID,
 }: FigureProps): ReactElement {
+  const share = useTextRoom(112);
   return (
-    <View accessible style={!hero && styles.share}>
+    <View accessible style={!hero && share}>
       <AppText variant="label" colour="muted">
         {label}
       </AppText>
@@ -44,7 +46,3 @@ export function Figure({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  share: { flex: 1 },
-});

@@ -6,6 +6,7 @@ import { FitText } from './FitText';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
+import { useTextRoom } from './useTextScale';
 
 interface FigureTileProps {
   label: string;
@@ -20,6 +21,7 @@ interface FigureTileProps {
   testID?: string;
 }
 
+/** Two share a wrapping `Row`. */
 export function FigureTile({
   label,
   value,
@@ -30,10 +32,11 @@ export function FigureTile({
   onPress,
   testID,
 }: FigureTileProps): ReactElement {
+  const room = useTextRoom(136);
   const content = (
     <>
       <View style={styles.heading}>
-        <IconBadge icon={icon} colour={colour} size={32} />
+        <IconBadge icon={icon} colour={colour} size={28} />
         <AppText variant="label" colour="muted" style={styles.label}>
           {label}
         </AppText>
@@ -44,7 +47,7 @@ export function FigureTile({
     </>
   );
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, room]}>
       <View style={[styles.edge, { backgroundColor: colourValue(colour) }]} />
       {onPress ? (
         <Touchable
@@ -66,16 +69,20 @@ export function FigureTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
     alignSelf: 'stretch',
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: colours.card,
   },
   edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: space.xs },
-  content: { gap: space.sm, padding: space.md, paddingLeft: space.lg },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  label: { flex: 1 },
+  content: {
+    gap: space.sm,
+    padding: space.md,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.xs + 2 },
+  label: { flex: 1, minWidth: 0 },
   badge: {
     alignItems: 'flex-start',
     marginTop: -space.xs,

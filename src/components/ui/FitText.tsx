@@ -1,9 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { typography } from '../../theme';
 import { AppText, type AppTextProps } from './AppText';
-import { fittedFontSize } from './fittedFontSize';
-import { useTextScale } from './useTextScale';
+import { useFittedSize } from './useFittedSize';
 
 interface FitTextProps extends Omit<AppTextProps, 'children'> {
   children: string;
@@ -15,18 +13,9 @@ export function FitText({
   style,
   ...text
 }: FitTextProps): ReactElement {
-  const [width, setWidth] = useState(Infinity);
-  const scale = useTextScale();
-  const fullSize = typography[variant].fontSize * scale;
-  const fontSize = fittedFontSize(text.children, width, fullSize) / scale;
+  const { fontSize, onLayout } = useFittedSize(text.children, variant);
   return (
-    <View
-      style={styles.column}
-      // A screen under another one measures zero.
-      onLayout={({ nativeEvent }) =>
-        setWidth(nativeEvent.layout.width || Infinity)
-      }
-    >
+    <View style={styles.column} onLayout={onLayout}>
       <AppText {...text} variant={variant} style={[style, { fontSize }]} />
     </View>
   );

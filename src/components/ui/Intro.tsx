@@ -36,7 +36,7 @@ export function Intro({
         {title}
       </AppText>
       {message ? (
-        <AppText colour="muted" align="center">
+        <AppText colour="muted" align="center" style={styles.message}>
           {message}
         </AppText>
       ) : null}
@@ -51,6 +51,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.lg,
+    paddingHorizontal: space.sm,
   },
+  message: { maxWidth: 300 },
   short: { gap: space.md },
 });

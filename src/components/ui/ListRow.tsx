@@ -4,6 +4,7 @@ import { type Colour, colours, radius, space } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsLargeText, useTextRoom } from './useTextScale';
 
 interface ListRowProps extends Pick<
   PressableProps,
@@ -55,18 +56,27 @@ export function ListRow({
   children,
   ...pressable
 }: ListRowProps): ReactElement {
+  const room = useTextRoom(96);
+  const stacked = useIsLargeText();
+  const side = stacked ? 'left' : 'right';
+  // Only a row that has a value to keep in view shortens its texts.
+  const lines = value === undefined ? undefined : 3;
   const content = (
     <>
       {leading}
       <View style={styles.body}>
         <View style={styles.line}>
-          <View style={styles.content}>
-            <View style={styles.texts}>
-              <AppText variant="strong" colour={titleColour} numberOfLines={2}>
+          <View style={stacked ? styles.stack : styles.content}>
+            <View style={!stacked && room}>
+              <AppText
+                variant="strong"
+                colour={pressable.disabled ? 'muted' : titleColour}
+                numberOfLines={lines}
+              >
                 {title}
               </AppText>
               {subtitle ? (
-                <AppText variant="detail" colour="muted" numberOfLines={3}>
+                <AppText variant="detail" colour="muted" numberOfLines={lines}>
                   {subtitle}
                 </AppText>
               ) : null}
@@ -76,13 +86,13 @@ export function ListRow({
                 <AppText
                   variant="strong"
                   colour={valueColour}
-                  align="right"
+                  align={side}
                   testID={valueTestID}
                 >
                   {value}
                 </AppText>
                 {valueDetail ? (
-                  <AppText variant="detail" colour="muted" align="right">
+                  <AppText variant="detail" colour="muted" align={side}>
                     {valueDetail}
                   </AppText>
                 ) : null}
@@ -99,7 +109,7 @@ export function ListRow({
   const style = [styles.row, card && styles.card];
   if (!pressable.onPress) {
     return (
-      <View testID={pressable.testID} style={style}>
+      <View accessible testID={pressable.testID} style={style}>
         {content}
       </View>
     );
@@ -114,6 +124,8 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: {
+    // A disabled row stays readable, since its subtitle says why.
+    opacity: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -137,6 +149,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: space.sm,
   },
-  texts: { flexGrow: 1, flexBasis: 96 },
+  stack: { flex: 1 },
   values: { maxWidth: '100%' },
 });

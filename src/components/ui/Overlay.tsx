@@ -17,6 +17,7 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { CoveredContext } from './CoveredContext';
 import { createTopmost } from './createTopmost';
 import { TopWindow } from './TopWindow';
+import { RevealContext } from './useReveal';
 
 interface OverlayProps {
   visible: boolean;
@@ -66,7 +67,7 @@ function ModalWindow({
         collapsable={false}
         onAccessibilityEscape={onClose}
       >
-        {children}
+        <RevealContext value={null}>{children}</RevealContext>
         {/* Last, so that a browser's first focus goes to the content. */}
         <Pressable
           aria-hidden

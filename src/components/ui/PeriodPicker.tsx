@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { type DayRange, isDay } from '../../ledger/calendar';
 import {
   changePeriodKind,
@@ -15,6 +15,7 @@ import { PeriodStepper } from './PeriodStepper';
 import { Row } from './Row';
 import { Segments } from './Segments';
 import { Stack } from './Stack';
+import { useTextRoom } from './useTextScale';
 
 const KINDS: PeriodKind[] = ['month', 'quarter', 'year', 'custom'];
 
@@ -87,9 +88,10 @@ function RangeFields({
   onChange,
 }: RangeFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const room = useTextRoom(156);
   return (
     <Row wrap align="flex-start">
-      <View style={styles.end}>
+      <View style={room}>
         <DateField
           label={t('common.period.from')}
           value={from}
@@ -97,7 +99,7 @@ function RangeFields({
           testID="period-from"
         />
       </View>
-      <View style={styles.end}>
+      <View style={room}>
         <DateField
           label={t('common.period.to')}
           value={to}
@@ -108,7 +110,3 @@ function RangeFields({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  end: { flexGrow: 1, flexBasis: 156 },
-});

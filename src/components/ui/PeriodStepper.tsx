@@ -5,6 +5,8 @@ import { colours, radius, space, TOUCH_TARGET } from '../../theme';
 import type { Action } from './action';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useLiveText } from './useAnnouncement';
+import { useIsLargeText } from './useTextScale';
 
 interface PeriodStepperProps {
   label: string;
@@ -21,6 +23,8 @@ export function PeriodStepper({
   reset,
 }: PeriodStepperProps): ReactElement {
   const { t } = useTranslation();
+  const isLarge = useIsLargeText();
+  useLiveText(label);
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -30,7 +34,7 @@ export function PeriodStepper({
         onPress={() => onStep(-1)}
         testID="period-previous"
       />
-      {reset && <View style={styles.counterweight} />}
+      {reset && !isLarge && <View style={styles.counterweight} />}
       <View aria-live="polite" style={styles.labels}>
         <AppText variant="heading" align="center" testID="period-label">
           {label}

@@ -16,6 +16,7 @@ import { AppText } from './AppText';
 import { Footer } from './Footer';
 import { type IconAction, IconButton } from './IconButton';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
+import { CONFINED_TEXT_SCALE } from './useTextScale';
 
 interface PushedScreenProps extends ScreenBodyProps {
   title: string;
@@ -73,11 +74,17 @@ export function PushedScreen({
               colour="onAccent"
               align="center"
               numberOfLines={2}
+              maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
             >
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="label" colour="onAccent" align="center">
+              <AppText
+                maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+                variant="label"
+                colour="onAccent"
+                align="center"
+              >
                 {subtitle}
               </AppText>
             ) : null}

@@ -1,11 +1,17 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useRef,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { column, space } from '../../theme';
+import { RevealContext, useReveal } from './useReveal';
 
 export interface ScreenBodyProps {
   /** Turn off for a screen that holds a list of its own. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -20,6 +26,9 @@ export function ScreenBody({
   paddingTop: number;
   paddingBottom: number;
 }): ReactElement {
+  const ownRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? ownRef;
+  const { reveal, onScroll } = useReveal(ref);
   if (!scroll) {
     return (
       <View style={[styles.fill, styles.content, { paddingTop }]}>
@@ -29,13 +38,15 @@ export function ScreenBody({
   }
   return (
     <ScrollView
-      ref={scrollRef}
+      ref={ref}
+      onScroll={onScroll}
+      scrollEventThrottle={100}
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
       style={styles.fill}
       contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
     >
-      {children}
+      <RevealContext value={reveal}>{children}</RevealContext>
     </ScrollView>
   );
 }

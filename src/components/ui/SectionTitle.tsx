@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import type { Action } from './action';
 import { AppText } from './AppText';
 import { TextLink } from './TextLink';
+import { TitleRow } from './TitleRow';
 
 interface SectionTitleProps {
   title: string;
@@ -18,27 +19,20 @@ export function SectionTitle({
   action,
 }: SectionTitleProps): ReactElement {
   return (
-    <View style={styles.row}>
-      <AppText variant="heading" role="heading" style={styles.title}>
-        {title}
-      </AppText>
+    <TitleRow title={title} style={styles.row}>
       {detail ? (
         <AppText variant="label" colour="muted">
           {detail}
         </AppText>
       ) : null}
       {action && <TextLink {...action} />}
-    </View>
+    </TitleRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
     paddingTop: space.sm,
     paddingHorizontal: space.xs,
   },
-  title: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Colour, colours, colourValue, radius, space } from '../../theme';
-import { FitText } from './FitText';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -54,9 +54,9 @@ export function Segments<Id extends string>({
               ]}
             >
               {option.icon && <Icon name={option.icon} colour={ink} />}
-              <FitText variant="label" colour={ink} align="center">
+              <AppText variant="label" colour={ink} align="center">
                 {option.label}
-              </FitText>
+              </AppText>
             </View>
           </Touchable>
         );
@@ -68,19 +68,21 @@ export function Segments<Id extends string>({
 const INSET = 3;
 
 const styles = StyleSheet.create({
+  // Labels keep their size: a longer one gets more room, and large text a second line.
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colours.raised,
     backgroundColor: colours.card,
   },
-  target: { flex: 1, padding: INSET },
+  target: { flexGrow: 1, flexShrink: 1, padding: INSET },
   segment: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: space.xs,
     paddingVertical: space.sm,
     borderRadius: radius.control - INSET,
   },

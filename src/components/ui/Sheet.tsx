@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Rise } from './Rise';
 import { ToastHost } from './toast';
+import { CONFINED_TEXT_SCALE } from './useTextScale';
 
 interface SheetProps {
   visible: boolean;
@@ -50,7 +51,12 @@ export function Sheet({
         style={[styles.sheet, tall && styles.tall]}
       >
         <View style={styles.header}>
-          <AppText variant="subtitle" role="heading" style={styles.title}>
+          <AppText
+            variant="subtitle"
+            role="heading"
+            maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton

@@ -26,7 +26,13 @@ export function SwitchRow({
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.on]}>
+        <View
+          style={[
+            styles.track,
+            value && styles.on,
+            row.disabled && styles.disabled,
+          ]}
+        >
           <View style={styles.knob} />
         </View>
       }
@@ -43,6 +49,7 @@ const styles = StyleSheet.create({
     backgroundColor: colours.outline,
   },
   on: { alignItems: 'flex-end', backgroundColor: colours.accent },
+  disabled: { opacity: 0.45 },
   knob: {
     width: 24,
     height: 24,

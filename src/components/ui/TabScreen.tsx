@@ -5,6 +5,7 @@ import { colours, column, space } from '../../theme';
 import { AppText } from './AppText';
 import { type IconAction, IconButton } from './IconButton';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
+import { CONFINED_TEXT_SCALE } from './useTextScale';
 
 interface TabScreenProps extends ScreenBodyProps {
   title: string;
@@ -28,7 +29,12 @@ export function TabScreen({
       ]}
     >
       <View style={styles.header}>
-        <AppText variant="title" role="heading" style={styles.title}>
+        <AppText
+          variant="title"
+          role="heading"
+          maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         {action && <IconButton {...action} fill="card" size={22} />}

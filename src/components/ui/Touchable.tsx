@@ -27,9 +27,9 @@ export function Touchable({
       {...pressable}
       style={({ pressed }) => [
         styles.target,
+        pressable.disabled && !pressable['aria-busy'] && styles.disabled,
         style,
         pressed && styles.pressed,
-        pressable.disabled && !pressable['aria-busy'] && styles.disabled,
       ]}
     />
   );

@@ -1,5 +1,6 @@
 import { type ReactElement, useContext, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { colours, column, radius, space } from '../../theme';
@@ -11,6 +12,7 @@ import { Icon } from './Icon';
 import { TextLink } from './TextLink';
 import { type Tone, TONES } from './tones';
 import { useAnnouncement } from './useAnnouncement';
+import { useTextRoom } from './useTextScale';
 
 interface ToastMessage {
   message: string;
@@ -29,6 +31,8 @@ const CONFIG: ToastConfig = {
   success: () => null,
   card: ({ props }) => <ToastCard {...props} />,
 };
+
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 const slot = createSlot<ToastMessage>();
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -66,6 +70,7 @@ function SlidingToast({
   position: Position;
 }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const still = useReducedMotion();
   useAnnouncement(toast.message);
   useEffect(() => Toast.show({ type: 'card', props: toast }), [toast]);
   return (
@@ -75,6 +80,7 @@ function SlidingToast({
       topOffset={top + space.sm}
       bottomOffset={bottom + BOTTOM_OFFSET}
       autoHide={false}
+      animationConfig={still ? AT_ONCE : undefined}
       onHide={hideToast}
     />
   );
@@ -85,11 +91,12 @@ function ToastCard({
   tone = 'success',
   action,
 }: ToastMessage): ReactElement {
+  const room = useTextRoom(100);
   return (
     <View style={[styles.frame, !action && styles.untouchable]}>
       <View testID="toast" style={styles.toast}>
         <Icon name={TONES[tone].icon} colour={TONES[tone].colour} />
-        <AppText variant="label" role="alert" style={styles.message}>
+        <AppText variant="label" role="alert" style={room}>
           {message}
         </AppText>
         {action && (
@@ -112,6 +119,8 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: space.md,
     padding: space.lg,
@@ -121,5 +130,4 @@ const styles = StyleSheet.create({
     backgroundColor: colours.raised,
     boxShadow: `0 4px 16px ${colours.scrim}`,
   },
-  message: { flex: 1 },
 });

@@ -1,5 +1,5 @@
-import { useContext, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useContext, useEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { CoveredContext } from './CoveredContext';
 
 /** Has a phone's screen reader say a new message. Browsers go by `role="alert"`. */
@@ -10,4 +10,15 @@ export function useAnnouncement(message: string | undefined): void {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message, covered]);
+}
+
+/** Goes with `aria-live`, which iOS lacks: there it says the text whenever it changes. */
+export function useLiveText(text: string): void {
+  const last = useRef(text);
+  useEffect(() => {
+    if (Platform.OS === 'ios' && text !== last.current) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+    last.current = text;
+  }, [text]);
 }

@@ -103,6 +103,7 @@ export function AccountSheet({
               key={option}
               label={t(`pickers.accountTypes.${option}`)}
               icon={ACCOUNT_ICONS[option]}
+              role="radio"
               selected={option === type}
               onPress={() => setValue('type', option, EDITED)}
               testID={`account-type-${option}`}

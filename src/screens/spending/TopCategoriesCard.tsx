@@ -6,6 +6,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Row';
 import { Touchable } from '../../components/ui/Touchable';
+import { useTextRoom } from '../../components/ui/useTextScale';
 import type { Month } from '../../ledger/calendar';
 import type { OverviewScope } from '../../ledger/comparison';
 import { categoryRows } from '../../ledger/overview';
@@ -36,6 +37,7 @@ function TopCategories({ month }: { month: Month }): ReactElement {
   const { percent } = useFormats();
   const money = useBaseMoney();
   const ledger = useLedger();
+  const room = useTextRoom(80);
   const navigation = useAppNavigation();
   const scope: OverviewScope = {
     period: { kind: 'month', month },
@@ -79,11 +81,17 @@ function TopCategories({ month }: { month: Month }): ReactElement {
             ))}
           </View>
           {slices.map(({ id, label, colour, share, amountMinor }) => (
-            <Row key={id} gap="sm" testID={`top-category-${id}`}>
+            <Row
+              key={id}
+              wrap
+              gap="sm"
+              justify="flex-end"
+              testID={`top-category-${id}`}
+            >
               <View
                 style={[styles.dot, { backgroundColor: colourValue(colour) }]}
               />
-              <AppText variant="label" numberOfLines={1} style={styles.name}>
+              <AppText variant="label" numberOfLines={1} style={room}>
                 {label}
               </AppText>
               <AppText variant="label" align="right" style={styles.amount}>
@@ -118,7 +126,7 @@ const styles = StyleSheet.create({
   },
   part: { minWidth: 2 },
   dot: { width: 10, height: 10, borderRadius: radius.round },
-  name: { flex: 1, minWidth: 0 },
-  amount: { maxWidth: '60%' },
+
+  amount: { maxWidth: '100%' },
   share: { minWidth: space.huge },
 });

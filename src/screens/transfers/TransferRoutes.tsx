@@ -56,7 +56,7 @@ function Routes({ period }: { period: Period }): ReactElement {
   }
   return (
     <>
-      <Row>
+      <Row wrap>
         <FigureTile
           label={t('transfers.moved')}
           value={formats.money(movedMinor, baseCurrency)}

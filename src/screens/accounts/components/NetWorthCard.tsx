@@ -30,7 +30,7 @@ export function NetWorthCard(): ReactElement {
       {debtsMinor < 0 && (
         <>
           <Divider />
-          <Row align="flex-start">
+          <Row wrap align="flex-start">
             <Figure
               label={t('accounts.assets')}
               value={money(assetsMinor)}

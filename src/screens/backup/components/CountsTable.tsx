@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../../../components/format/useFormats';
-import { AppText } from '../../../components/ui/AppText';
+import { AppText, type AppTextProps } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Row';
+import { CONFINED_TEXT_SCALE } from '../../../components/ui/useTextScale';
 import { COUNTED, type Counts } from '../../../formats/backup/counts';
 import { space } from '../../../theme';
 
@@ -13,6 +14,11 @@ interface CountsTableProps {
   counts: Counts;
   /** What the device holds now, shown beside them. */
   present: Counts | null;
+}
+
+/** Three columns cannot grow further on a phone. */
+function Cell(text: AppTextProps): ReactElement {
+  return <AppText {...text} maxFontSizeMultiplier={CONFINED_TEXT_SCALE} />;
 }
 
 export function CountsTable({
@@ -26,40 +32,40 @@ export function CountsTable({
     <Card>
       <View role="table" style={styles.table}>
         <Row role="row">
-          <AppText
+          <Cell
             role="columnheader"
             variant="caption"
             colour="muted"
             style={styles.name}
           >
             {t('restore.preview.contents')}
-          </AppText>
+          </Cell>
           {present && (
-            <AppText
+            <Cell
               role="columnheader"
               variant="caption"
               colour="muted"
               style={styles.count}
             >
               {t('restore.preview.now')}
-            </AppText>
+            </Cell>
           )}
-          <AppText
+          <Cell
             role="columnheader"
             variant="caption"
             colour="accent"
             style={styles.count}
           >
             {heading}
-          </AppText>
+          </Cell>
         </Row>
         {COUNTED.map(name => (
           <Row key={name} role="row">
-            <AppText role="rowheader" variant="detail" style={styles.name}>
+            <Cell role="rowheader" variant="detail" style={styles.name}>
               {t(`restore.counts.${name}`)}
-            </AppText>
+            </Cell>
             {present && (
-              <AppText
+              <Cell
                 role="cell"
                 variant="detail"
                 colour="muted"
@@ -67,16 +73,16 @@ export function CountsTable({
                 testID={`present-${name}`}
               >
                 {formats.number(present[name])}
-              </AppText>
+              </Cell>
             )}
-            <AppText
+            <Cell
               role="cell"
               variant="label"
               style={styles.count}
               testID={`restored-${name}`}
             >
               {formats.number(counts[name])}
-            </AppText>
+            </Cell>
           </Row>
         ))}
       </View>

@@ -60,11 +60,11 @@ export function FigureTiles({ month }: { month: Month }): ReactElement {
 
   return (
     <>
-      <Row align="stretch">
+      <Row wrap>
         {renderKind('income')}
         {renderKind('expense')}
       </Row>
-      <Row align="stretch">
+      <Row wrap>
         <FigureTile
           {...figure(totals.net, totals.gaps.net)}
           label={t('common.net')}

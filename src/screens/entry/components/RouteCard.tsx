@@ -67,7 +67,7 @@ export function RouteCard({
           <AppText
             variant="strong"
             colour={account ? 'text' : 'muted'}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {name}
           </AppText>

@@ -5,6 +5,8 @@ import { useFormats } from '../../../components/format/useFormats';
 import { AppText } from '../../../components/ui/AppText';
 import { IconBadge } from '../../../components/ui/IconBadge';
 import { Row } from '../../../components/ui/Row';
+import { useLiveText } from '../../../components/ui/useAnnouncement';
+import { CONFINED_TEXT_SCALE } from '../../../components/ui/useTextScale';
 import type { Selection } from '../../../ledger/selection';
 
 interface FileSummaryProps {
@@ -23,6 +25,7 @@ export function FileSummary({
   const count = isEmpty
     ? t('exporting.nothing')
     : t('common.entries', { count: entries.length });
+  useLiveText(count);
   return (
     <Row>
       <IconBadge
@@ -33,7 +36,12 @@ export function FileSummary({
         <AppText variant="strong" testID="export-count">
           {isLoading ? t('common.loading') : count}
         </AppText>
-        <AppText variant="detail" colour="muted" numberOfLines={2}>
+        <AppText
+          variant="detail"
+          colour="muted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+        >
           {isEmpty ? t('exporting.tryOther') : name}
         </AppText>
         {unreadableMonths.length > 0 && (

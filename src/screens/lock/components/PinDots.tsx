@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLiveText } from '../../../components/ui/useAnnouncement';
 import { SHORTEST_PIN } from '../../../state/lock/pin';
 import { colours, radius, space } from '../../../theme';
 
 /** Starts at the shortest length, so that it does not give the PIN's own away. */
 export function PinDots({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
+  const label = t('lock.pad.entered', { count });
+  useLiveText(label);
   return (
     <View
       accessible
       role="img"
-      aria-label={t('lock.pad.entered', { count })}
+      aria-label={label}
       aria-live="polite"
       style={styles.dots}
     >

@@ -48,7 +48,7 @@ export function DueActions({
           {t('recurring.status.more', { count: count - 1 })}
         </AppText>
       )}
-      <Row gap="sm">
+      <Row wrap gap="sm">
         <Button
           compact
           grow

@@ -160,11 +160,11 @@ export function InsightTiles({ period }: { period: Period }): ReactElement {
   const tile = { ledger, period, insights };
   return (
     <>
-      <Row>
+      <Row wrap>
         <TopTile {...tile} />
         <DailyTile {...tile} />
       </Row>
-      <Row>
+      <Row wrap>
         <ChangeTile {...tile} />
         <BudgetTile {...tile} />
       </Row>

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { FitText } from '../../../components/ui/FitText';
 import { Row } from '../../../components/ui/Row';
+import { useTextRoom } from '../../../components/ui/useTextScale';
 import { budgetsOf, type BudgetUse } from '../../../ledger/budgets';
 import {
   nearestMonth,
@@ -81,10 +82,11 @@ function PaceFigures({
 }): ReactElement {
   const { t } = useTranslation();
   const money = useBaseMoney();
+  const figure = [styles.figure, useTextRoom(140)];
   const isAhead = aheadMinor > 0;
   return (
     <Row gap="sm" align="stretch" wrap>
-      <View accessible style={styles.figure}>
+      <View accessible style={figure}>
         <FitText variant="subtitle" testID="left-per-day">
           {money(perDayMinor)}
         </FitText>
@@ -92,7 +94,7 @@ function PaceFigures({
           {t('spending.budget.perDay', { count: daysLeft })}
         </AppText>
       </View>
-      <View accessible style={styles.figure}>
+      <View accessible style={figure}>
         <FitText
           variant="subtitle"
           colour={isAhead ? 'warning' : 'accent'}
@@ -112,8 +114,6 @@ function PaceFigures({
 
 const styles = StyleSheet.create({
   figure: {
-    flexGrow: 1,
-    flexBasis: 140,
     padding: space.md,
     borderRadius: radius.control,
     backgroundColor: colours.raised,

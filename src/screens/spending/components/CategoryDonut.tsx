@@ -4,6 +4,7 @@ import { DonutChart } from '../../../components/charts/DonutChart';
 import { useFormats } from '../../../components/format/useFormats';
 import { AppText } from '../../../components/ui/AppText';
 import { FitText } from '../../../components/ui/FitText';
+import { CONFINED_TEXT_SCALE } from '../../../components/ui/useTextScale';
 import type { Overview } from '../../../ledger/overview';
 import type { CategoryKind } from '../../../ledger/schema';
 import { useSettings } from '../../../state/LedgerProvider';
@@ -46,7 +47,13 @@ export function CategoryDonut({
       currency={baseCurrency}
       selectedId={lit?.id}
     >
-      <AppText variant="label" colour="muted" align="center" numberOfLines={2}>
+      <AppText
+        variant="label"
+        colour="muted"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+      >
         {selected?.label ?? t(`spending.total.${kind}`)}
       </AppText>
       <FitText
@@ -56,7 +63,12 @@ export function CategoryDonut({
       >
         {money(selected?.amountMinor ?? totalMinor)}
       </FitText>
-      <AppText variant="caption" colour="muted" align="center">
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+        colour="muted"
+        align="center"
+      >
         {selected
           ? t('spending.shareOfTotal', {
               share: percent(selected.share),

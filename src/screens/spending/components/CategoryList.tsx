@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
+import { TitleRow } from '../../../components/ui/TitleRow';
 import {
   type OverviewRow,
   ROW_ORDERS,
@@ -36,14 +35,11 @@ export function CategoryList({
   const order = orders.includes(chosen) ? chosen : 'amount';
   return (
     <Card list style={styles.card}>
-      <Row style={styles.heading}>
-        <AppText variant="heading" role="heading" style={styles.title}>
-          {t('spending.categories')}
-        </AppText>
+      <TitleRow title={t('spending.categories')} style={styles.heading}>
         {rows.length > 1 && (
           <SortChip orders={orders} value={order} onChange={setChosen} />
         )}
-      </Row>
+      </TitleRow>
       {sortRows(rows, order).map(row => {
         const { id } = row.category;
         return (
@@ -63,5 +59,4 @@ export function CategoryList({
 const styles = StyleSheet.create({
   card: { paddingBottom: space.sm },
   heading: { minHeight: space.huge },
-  title: { flex: 1 },
 });

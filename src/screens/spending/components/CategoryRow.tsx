@@ -6,6 +6,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Row } from '../../../components/ui/Row';
 import { Stack } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
+import { useTextRoom } from '../../../components/ui/useTextScale';
 import type { OverviewRow } from '../../../ledger/overview';
 import { hasGaps } from '../../../ledger/valuation';
 import { radius, space, tint, TOUCH_TARGET } from '../../../theme';
@@ -33,6 +34,7 @@ export function CategoryRow({
   const { percent } = useFormats();
   const amount = useBaseMoney()(amountMinor);
   const budgetTexts = useBudgetTexts();
+  const room = useTextRoom(96);
   const { id, name } = category;
   const details = [
     percent(share),
@@ -73,7 +75,7 @@ export function CategoryRow({
         >
           <Stack gap="none">
             <View style={styles.line}>
-              <AppText variant="strong" numberOfLines={2} style={styles.grow}>
+              <AppText variant="strong" numberOfLines={2} style={room}>
                 {name}
               </AppText>
               <AppText
@@ -90,7 +92,7 @@ export function CategoryRow({
                 variant="detail"
                 colour="muted"
                 testID={`category-details-${id}`}
-                style={styles.grow}
+                style={room}
               >
                 {details.join(' · ')}
               </AppText>
@@ -134,7 +136,7 @@ const styles = StyleSheet.create({
   },
   // An amount that leaves the name too little room takes a line of its own.
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-  grow: { flexGrow: 1, flexBasis: 96, minWidth: 0 },
+
   amount: { marginLeft: 'auto', maxWidth: '100%' },
   gaps: {
     paddingLeft: space.sm + TOUCH_TARGET + space.md,

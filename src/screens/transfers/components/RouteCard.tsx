@@ -46,7 +46,7 @@ export function RouteCard({ route }: { route: RouteTotal }): ReactElement {
         </Row>
       )}
       <Divider />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <Figure
           label={t('transfers.average')}
           value={formats.money(scaleAmount(sentMinor, 1, count), from)}
