@@ -13,7 +13,7 @@ export const accounts = {
   balanceAfter: 'saldo {{amount}}',
   pay: 'Pagar',
   repaid: 'Pagado: {{repaid}} de {{total}}',
-  addEntry: 'Añadir movimiento',
+  addEntry: 'Añadir',
   export: 'Exportar',
   more: 'Más',
   noEntries: {

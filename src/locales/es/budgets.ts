@@ -18,7 +18,8 @@ export const budgets = {
   copied_many: '{{count, number}} límites copiados',
   copied_other: '{{count, number}} límites copiados',
   conflictTitle: '¿Reemplazar tus límites?',
-  conflictMessage: 'Estas ya tienen otro límite este mes: {{names}}.',
+  conflictMessage:
+    'Estas categorías ya tienen otro límite este mes: {{names}}.',
   keep: 'Conservarlos y copiar el resto',
   replace: 'Reemplazarlos',
 };

@@ -28,7 +28,7 @@ export const common = {
   transfer: 'Traspaso',
   totals: { income: 'Ingresos', expense: 'Gastos' },
   net: 'Neto',
-  netWorth: 'Patrimonio neto',
+  netWorth: 'Patrimonio',
   total: 'Total',
   name: 'Nombre',
   amount: 'Importe',

@@ -19,7 +19,7 @@ export const pdf = {
   summaryDetail: 'En esta cuenta, sin traspasos, en {{currency}}.',
   spending: 'Gastos por categoría',
   incomeSources: 'Ingresos por categoría',
-  share: 'Parte',
+  share: 'Proporción',
   change: 'Variación',
   new: 'nuevo',
   budget: 'Presupuesto',

@@ -5,7 +5,7 @@ export const transfers = {
   add: 'Añadir un traspaso',
   moved: 'Traspasado',
   fees: 'Comisiones pagadas',
-  byRoute: 'Por ruta',
+  byRoute: 'Por origen y destino',
   count_one: '{{count, number}} traspaso',
   count_many: '{{count, number}} traspasos',
   count_other: '{{count, number}} traspasos',

@@ -16,7 +16,7 @@ export const accounts = {
   balanceAfter: 'solde {{amount}}',
   pay: 'Payer',
   repaid: 'Remboursé : {{repaid}} sur {{total}}',
-  addEntry: 'Ajouter une opération',
+  addEntry: 'Ajouter',
   export: 'Exporter',
   more: 'Plus',
   noEntries: {

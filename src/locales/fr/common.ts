@@ -31,7 +31,7 @@ export const common = {
     expense: 'Dépenses',
   },
   net: 'Net',
-  netWorth: 'Patrimoine net',
+  netWorth: 'Patrimoine',
   total: 'Total',
   name: 'Nom',
   amount: 'Montant',

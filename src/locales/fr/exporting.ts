@@ -12,7 +12,7 @@ export const exporting = {
         'Un rapport à imprimer ou à transmettre. Choisissez un seul compte pour un relevé.',
     },
     json: {
-      name: 'Sauvegarde JSON',
+      name: 'Sauvegarde',
       purpose:
         'Toutes vos données dans un fichier JSON que l’appli peut restaurer.',
     },

@@ -11,7 +11,7 @@ export const exporting = {
       purpose: '印刷や共有用のレポートです。口座を1つ選ぶと明細書になります。',
     },
     json: {
-      name: 'JSONバックアップ',
+      name: 'バックアップ',
       purpose: '全データを、このアプリで復元できる1つのJSONファイルにします。',
     },
   },

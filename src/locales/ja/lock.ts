@@ -14,7 +14,7 @@ export const lock = {
   },
   wait: {
     seconds: '試行回数が多すぎます。{{seconds}}秒お待ちください。',
-    minutes: '試行回数が多すぎます。{{time}}分お待ちください。',
+    minutes: '試行回数が多すぎます。あと{{time}}お待ちください。',
   },
   newPin: {
     title: 'PINを設定',

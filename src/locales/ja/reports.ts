@@ -13,7 +13,7 @@ export const reports = {
     action: '口座を追加',
   },
   notBegun: 'この期間はまだ始まっていません。',
-  top: { label: '最多カテゴリ', none: 'この期間の支出はありません。' },
+  top: { label: '最大の支出', none: 'この期間の支出はありません。' },
   change: {
     label: '支出',
     new: '新規',

@@ -11,11 +11,11 @@ export const lock = {
     forgot: 'Esqueci o PIN',
     wrong: 'PIN incorreto.',
     triesLeft_one:
-      'PIN incorreto. Resta {{count}} tentativa antes de uma espera.',
+      'PIN incorreto. Resta {{count}} tentativa antes do bloqueio temporário.',
     triesLeft_many:
-      'PIN incorreto. Restam {{count}} tentativas antes de uma espera.',
+      'PIN incorreto. Restam {{count}} tentativas antes do bloqueio temporário.',
     triesLeft_other:
-      'PIN incorreto. Restam {{count}} tentativas antes de uma espera.',
+      'PIN incorreto. Restam {{count}} tentativas antes do bloqueio temporário.',
     failed: 'Não foi possível verificar o PIN. Tente de novo.',
   },
   wait: {

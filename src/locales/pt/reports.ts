@@ -4,7 +4,7 @@ export const reports = {
     label: 'Relatório',
     spending: 'Gastos',
     trends: 'Tendências',
-    transfers: 'Transf.',
+    transfers: 'Transferências',
   },
   export: 'Exportar este período',
   empty: {
@@ -22,8 +22,8 @@ export const reports = {
     new: 'Novo',
     nothing: 'Nada para comparar.',
     incomplete: 'Os números estão incompletos.',
-    against: 'Contra {{amount}}\n{{range}}',
-    sameDays: 'Contra {{amount}} nos mesmos dias\n{{range}}',
+    against: 'Frente a {{amount}}\n{{range}}',
+    sameDays: 'Frente a {{amount}} nos mesmos dias\n{{range}}',
   },
   overBudget: {
     label: 'Acima do limite',

@@ -5,7 +5,7 @@ export const spending = {
     expense: 'Gasto',
     income: 'Recebido',
   },
-  export: 'Exportar esta visão',
+  export: 'Exportar esta visualização',
   byCategory: {
     expense: 'Despesas por categoria',
     income: 'Receitas por categoria',
