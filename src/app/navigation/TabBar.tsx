@@ -39,7 +39,7 @@ export function TabBar({
         aria-current={active ? 'page' : undefined}
         accessibilityState={{ selected: active }}
         testID={`tab-${name.toLowerCase()}`}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => navigation.navigate(name, undefined, { merge: true })}
         style={styles.tab}
       >
         <View style={[styles.backing, active && styles.active]}>

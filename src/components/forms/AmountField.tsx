@@ -52,11 +52,9 @@ export function AmountField({
   const formats = useFormats();
   const { focused, handlers } = useFocus(onBlur);
   const parsed = parseAmount(value, currency, formats.locale);
-  const { fontSize, onLayout } = useFittedSize(
-    value,
-    hero ? 'hero' : 'body',
-    space.md,
-  );
+  const { fontSize, onLayout } = useFittedSize(value, hero ? 'hero' : 'body', {
+    padding: space.md,
+  });
   return (
     <Field {...{ label, hint, error, action, testID }}>
       <View style={boxStyle(error, focused)}>

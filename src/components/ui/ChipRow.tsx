@@ -26,7 +26,12 @@ export function ChipRow({ scroll, children }: ChipRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  wrapping: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+  },
   // Runs through the gutter, so that chips slide off the edge of the page or card.
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   line: { gap: space.sm, paddingHorizontal: space.lg },

@@ -13,7 +13,9 @@ export function FitText({
   style,
   ...text
 }: FitTextProps): ReactElement {
-  const { fontSize, onLayout } = useFittedSize(text.children, variant);
+  const { fontSize, onLayout } = useFittedSize(text.children, variant, {
+    mostScale: text.maxFontSizeMultiplier ?? undefined,
+  });
   return (
     <View style={styles.column} onLayout={onLayout}>
       <AppText {...text} variant={variant} style={[style, { fontSize }]} />

@@ -57,13 +57,14 @@ export function ListRow({
   ...pressable
 }: ListRowProps): ReactElement {
   const room = useTextRoom(96);
+  // Large text puts the value under the texts, and takes the room of ornaments.
   const stacked = useIsLargeText();
   const side = stacked ? 'left' : 'right';
   // Only a row that has a value to keep in view shortens its texts.
   const lines = value === undefined ? undefined : 3;
   const content = (
     <>
-      {leading}
+      {!(stacked && trailing) && leading}
       <View style={styles.body}>
         <View style={styles.line}>
           <View style={stacked ? styles.stack : styles.content}>
@@ -100,7 +101,9 @@ export function ListRow({
             )}
           </View>
           {trailing}
-          {chevron && <Icon name="chevron-forward" size={18} colour="muted" />}
+          {chevron && !stacked && (
+            <Icon name="chevron-forward" size={18} colour="muted" />
+          )}
         </View>
         {children}
       </View>

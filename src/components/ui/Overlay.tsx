@@ -7,6 +7,7 @@ import {
 } from 'react';
 import {
   Keyboard,
+  Platform,
   Pressable,
   type StyleProp,
   StyleSheet,
@@ -58,7 +59,7 @@ function ModalWindow({
       visible={presented}
       aria-label={label}
       // A browser would still read out a sheet that lies under a question.
-      aria-hidden={!isTop}
+      aria-hidden={Platform.OS === 'web' && !isTop}
       testID="modal"
       onRequestClose={onClose}
     >

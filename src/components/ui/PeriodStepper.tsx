@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colours, radius, space, TOUCH_TARGET } from '../../theme';
 import type { Action } from './action';
 import { AppText } from './AppText';
+import { capitalised } from './capitalised';
 import { IconButton } from './IconButton';
 import { useLiveText } from './useAnnouncement';
 import { useIsLargeText } from './useTextScale';
@@ -37,7 +38,7 @@ export function PeriodStepper({
       {reset && !isLarge && <View style={styles.counterweight} />}
       <View aria-live="polite" style={styles.labels}>
         <AppText variant="heading" align="center" testID="period-label">
-          {label}
+          {capitalised(label)}
         </AppText>
         {subtitle ? (
           <AppText variant="caption" colour="muted" align="center">

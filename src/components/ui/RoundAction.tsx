@@ -5,6 +5,7 @@ import { FitText } from './FitText';
 import { Icon } from './Icon';
 import type { IconAction } from './IconButton';
 import { Touchable } from './Touchable';
+import { CONFINED_TEXT_SCALE } from './useTextScale';
 
 interface RoundActionProps extends IconAction {
   colour: Colour;
@@ -24,7 +25,11 @@ export function RoundAction({
       <View style={[styles.circle, { backgroundColor: colourValue(colour) }]}>
         <Icon name={icon} size={26} colour="onAccent" />
       </View>
-      <FitText variant="caption" align="center">
+      <FitText
+        variant="caption"
+        align="center"
+        maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+      >
         {caption ?? action.label}
       </FitText>
     </Touchable>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import type { Action } from './action';
 import { AppText } from './AppText';
+import { capitalised } from './capitalised';
 import { TextLink } from './TextLink';
 import { TitleRow } from './TitleRow';
 
@@ -19,7 +20,7 @@ export function SectionTitle({
   action,
 }: SectionTitleProps): ReactElement {
   return (
-    <TitleRow title={title} style={styles.row}>
+    <TitleRow title={capitalised(title)} style={styles.row}>
       {detail ? (
         <AppText variant="label" colour="muted">
           {detail}

@@ -8,10 +8,10 @@ import { useTextScale } from './useTextScale';
 export function useFittedSize(
   text: string,
   variant: TextVariant,
-  padding = 0,
+  { padding = 0, mostScale }: { padding?: number; mostScale?: number },
 ): { fontSize: number; onLayout: (event: LayoutChangeEvent) => void } {
   const [width, setWidth] = useState(Infinity);
-  const scale = useTextScale();
+  const scale = useTextScale(mostScale);
   const fullSize = typography[variant].fontSize * scale;
   return {
     fontSize: fittedFontSize(text, width - 2 * padding, fullSize) / scale,

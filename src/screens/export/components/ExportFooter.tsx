@@ -41,7 +41,7 @@ export function ExportFooter({
       {/* A toast would lie over the summary. */}
       {saved && <Notice tone="success" message={saved} testID="export-saved" />}
       <JobStatus job={job} summary={summary} />
-      <Row align="stretch">
+      <Row wrap align="stretch">
         {sharing.canShare && (
           <Button
             grow

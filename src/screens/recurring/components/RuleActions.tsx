@@ -71,7 +71,7 @@ export function RuleActions({
   }
 
   return (
-    <Row>
+    <Row wrap>
       <Button
         {...pauseOrResume}
         grow

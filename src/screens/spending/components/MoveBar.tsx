@@ -83,7 +83,7 @@ export function MoveBar({
           testID="entries-cancel"
         />
       </Row>
-      <Row gap="sm">
+      <Row wrap gap="sm">
         <Button
           grow
           variant="secondary"

@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useFormats } from '../../../components/format/useFormats';
 import { AppText } from '../../../components/ui/AppText';
 import { Chip } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/ChipRow';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Row';
@@ -128,18 +129,20 @@ export function ValuedEntryList({
                 <AppText variant="subtitle" role="heading" style={styles.title}>
                   {t('spending.entries.title')}
                 </AppText>
-                <SortChip
-                  orders={ENTRY_ORDERS}
-                  value={order}
-                  onChange={sortBy}
-                />
-                <Chip
-                  label={t('spending.entries.select')}
-                  icon="checkbox-outline"
-                  selected={picked !== null}
-                  onPress={() => setPicked(picked ? null : new Set())}
-                  testID="entries-select"
-                />
+                <ChipRow>
+                  <SortChip
+                    orders={ENTRY_ORDERS}
+                    value={order}
+                    onChange={sortBy}
+                  />
+                  <Chip
+                    label={t('spending.entries.select')}
+                    icon="checkbox-outline"
+                    selected={picked !== null}
+                    onPress={() => setPicked(picked ? null : new Set())}
+                    testID="entries-select"
+                  />
+                </ChipRow>
               </Row>
             )}
           </Stack>
