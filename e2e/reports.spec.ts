@@ -108,6 +108,10 @@ test('trends match the household’s figures and draw them', async ({ page }) =>
 
   await click(page, 'reports-spending');
   await expectTexts(page, { 'spending-total': euros(year.expense) });
+  await expect(page.getByTestId('spending-export')).toHaveCount(0);
+  await click(page, 'tab-settings', 'tab-reports');
+  await page.reload();
+  await expectTexts(page, { 'spending-total': euros(year.expense) });
   await click(page, 'reports-export');
   await expect(shown(page, 'period-year')).toBeChecked();
   expect(decodeURIComponent(page.url())).toMatch(/export.*"month":"2026-/);

@@ -1,13 +1,19 @@
-import { type ReactElement, useState } from 'react';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PeriodPicker } from '../../components/ui/PeriodPicker';
 import { Segments } from '../../components/ui/Segments';
 import { TabScreen } from '../../components/ui/TabScreen';
-import type { Period } from '../../ledger/periods';
 import { useSettings } from '../../state/LedgerProvider';
 import { useCurrentMonth } from '../../state/useToday';
-import { useAppNavigation } from '../common/routes';
-import { SpendingOverview } from '../spending/SpendingOverview';
+import {
+  type TabRoutes,
+  useAppNavigation,
+  useParams,
+  type ViewScope,
+} from '../common/routes';
+import { FilteredOverview } from '../spending/components/FilteredOverview';
+import { readScope } from '../spending/scope';
 import { TransferRoutes } from '../transfers/TransferRoutes';
 import { Trends } from './components/Trends';
 
@@ -17,15 +23,28 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { monthStartDay } = useSettings();
-  const month = useCurrentMonth();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('spending');
+  // The route holds the choices, so that a browser's reload keeps them.
+  const { setParams } = useNavigation<NavigationProp<TabRoutes, 'Reports'>>();
+  const params = useParams<'Reports'>();
+  const view = VIEWS.find(id => id === params?.view) ?? 'spending';
   // Until one is chosen the period follows the calendar, since a tab stays open for days.
-  const [chosen, setChosen] = useState<Period>();
-  const period = chosen ?? { kind: 'month', month };
+  const { period, kind, accountIds } = readScope(
+    params?.scope,
+    useCurrentMonth(),
+  );
 
-  function exportPeriod(): void {
+  function change(part: ViewScope): void {
+    setParams({ scope: { ...params?.scope, ...part } });
+  }
+
+  function exportView(): void {
+    const scopes: Record<typeof view, ViewScope> = {
+      spending: { period, accountIds: params?.scope?.accountIds },
+      trends: { period },
+      transfers: { period, types: ['transfer'] },
+    };
     navigation.navigate('Export', {
-      scope: { period, types: view === 'transfers' ? ['transfer'] : undefined },
+      scope: scopes[view],
       format: view === 'transfers' ? 'csv' : 'pdf',
     });
   }
@@ -36,7 +55,7 @@ export function ReportsScreen(): ReactElement {
       action={{
         icon: 'share-outline',
         label: t('reports.export'),
-        onPress: exportPeriod,
+        onPress: exportView,
         testID: 'reports-export',
       }}
       testID="reports"
@@ -49,14 +68,24 @@ export function ReportsScreen(): ReactElement {
           testID: `reports-${id}`,
         }))}
         value={view}
-        onChange={setView}
+        onChange={id => setParams({ view: id })}
       />
       <PeriodPicker
         period={period}
         startDay={monthStartDay}
-        onChange={setChosen}
+        onChange={next => change({ period: next })}
       />
-      {view === 'spending' && <SpendingOverview period={period} />}
+      {view === 'spending' && (
+        <FilteredOverview
+          scope={{ period, kind, accountIds }}
+          onChange={next =>
+            change({
+              types: [next.kind],
+              accountIds: [...(next.accountIds ?? [])],
+            })
+          }
+        />
+      )}
       {view === 'trends' && <Trends period={period} />}
       {view === 'transfers' && <TransferRoutes period={period} />}
     </TabScreen>
