@@ -53,6 +53,26 @@ test('moves money without touching income or expense, and then takes two taps', 
   await expectBalances(page, { bank: '€250.00', savings: '€250.00' });
 });
 
+test('a recent pair is one tap, and Pay starts from the usual source', async ({
+  page,
+}) => {
+  await start(page, '/transfer/new', [
+    transfer('2027-01-02', 1000, { toAccountId: 'card' }),
+    transfer('2027-01-03', 500, {
+      fromAccountId: 'savings',
+      toAccountId: 'cash',
+    }),
+  ]);
+  await expect(shown(page, 'transfer-from')).toContainText('savings');
+  await shown(page, 'recent-route-bank-card').click();
+  await expect(page.getByTestId('transfer-from-now')).toHaveText('€490.00');
+  await expect(page.getByTestId('transfer-to-now')).toHaveText('-€290.00');
+
+  await page.goto('/accounts/card');
+  await shown(page, 'account-pay').click();
+  await expect(shown(page, 'transfer-from')).toContainText('bank');
+});
+
 test('blocks the same account on both sides, and only warns below zero', async ({
   page,
 }) => {

@@ -28,6 +28,14 @@ it('remembers the account of a new transaction until it is archived', () => {
   expect(usualAccountId({ ...ledger, accounts }, undefined)).toBe('bank');
 });
 
+it('on a new device, opens with the account last used by hand', () => {
+  const ledger = ledgerWith([
+    expense('2027-01-02', 100, { accountId: 'savings' }),
+    expense('2027-01-03', 100, { accountId: 'yen', recurringId: 'rule' }),
+  ]);
+  expect(usualAccountId(ledger, undefined)).toBe('savings');
+});
+
 it('keeps when an edited transaction was made, and by which rule', () => {
   const stored = expense('2026-12-06', 100, { recurringId: 'rule' });
   const before = ledgerWith([stored]);

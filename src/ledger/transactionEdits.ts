@@ -50,11 +50,14 @@ export function usualAccountId(
   const account =
     findById(open, askedId) ??
     findById(open, ledger.device.lastAccountId) ??
+    // A restore brings the entries, but not what the device remembered.
+    findById(open, latestTyped(ledger)[0]?.accountId) ??
     open[0];
   return account?.id ?? null;
 }
 
-function latestEntries(ledger: Ledger): Entry[] {
+/** Newest first. */
+export function latestEntries(ledger: Ledger): Entry[] {
   const latest: Entry[] = [];
   for (const [, entries] of monthsIn(ledger).reverse()) {
     if (latest.length >= RECENT_ENTRIES) {
@@ -63,6 +66,13 @@ function latestEntries(ledger: Ledger): Entry[] {
     latest.push(...entries.slice(latest.length - RECENT_ENTRIES).reverse());
   }
   return latest;
+}
+
+/** Neither posted by a rule nor a fee. */
+function latestTyped(ledger: Ledger): Transaction[] {
+  return latestEntries(ledger).flatMap(entry =>
+    isTransfer(entry) || entry.recurringId || entry.transferId ? [] : entry,
+  );
 }
 
 /** The categories last used by hand, newest first, filled up with others. */
@@ -74,10 +84,8 @@ export function recentCategories(
   const offered = ledger.categories.filter(
     category => category.kind === kind && !category.archived,
   );
-  const used = latestEntries(ledger).flatMap(entry =>
-    isTransfer(entry) || entry.recurringId || entry.transferId
-      ? []
-      : (findById(offered, entry.categoryId) ?? []),
+  const used = latestTyped(ledger).flatMap(
+    entry => findById(offered, entry.categoryId) ?? [],
   );
   return [...new Set([...used, ...offered])].slice(0, count);
 }

@@ -1,6 +1,6 @@
-import { account, ledgerWith } from '../testing/records';
+import { account, ledgerWith, transfer } from '../testing/records';
 import type { Account, DeviceMemory } from './schema';
-import { usualRoute } from './transferRoute';
+import { recentRoutes, usualRoute } from './transferRoute';
 
 const ACCOUNTS = [
   account('loan', { type: 'loan' }),
@@ -39,4 +39,48 @@ it('forgets accounts that are archived or gone', () => {
   expect(
     route({ lastTransferFromId: 'gone', lastTransferToId: 'old' }),
   ).toEqual(['bank', null]);
+});
+
+describe('with earlier transfers', () => {
+  const moved = (day: number, fromAccountId, toAccountId, recurringId = null) =>
+    transfer(`2027-01-0${day}`, 100, {
+      fromAccountId,
+      toAccountId,
+      recurringId,
+    });
+  const ledger = ledgerWith(
+    [
+      moved(1, 'bank', 'cash'),
+      moved(2, 'bank', 'old'),
+      moved(3, 'bank', 'loan', 'rule'),
+      moved(4, 'bank', 'cash', 'rule'),
+      moved(5, 'cash', 'bank'),
+    ],
+    { accounts: ACCOUNTS },
+  );
+
+  it('lists each open pair once, newest first', () => {
+    expect(
+      recentRoutes(ledger).map(({ from, to, byHand }) => [
+        from.id,
+        to.id,
+        byHand,
+      ]),
+    ).toEqual([
+      ['cash', 'bank', true],
+      ['bank', 'cash', true],
+      ['bank', 'loan', false],
+    ]);
+  });
+
+  it('pays an account from where it was last paid', () => {
+    const device = { ...ledger.device, ...LAST };
+    expect(usualRoute({ ...ledger, device }, { toId: 'loan' }).fromId).toBe(
+      'bank',
+    );
+  });
+
+  it('takes the source from them on a new device', () => {
+    expect(usualRoute(ledger, {}).fromId).toBe('cash');
+  });
 });

@@ -40,7 +40,7 @@ export function DateAndNote({
         <DateField
           label={t('common.date')}
           testID="entry-date"
-          action={shortcut}
+          action={sideBySide ? undefined : shortcut}
           value={date}
           onChange={day => onChange({ date: day })}
         />

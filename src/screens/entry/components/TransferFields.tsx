@@ -11,6 +11,7 @@ import { AccountsNeeded } from './AccountsNeeded';
 import { FeeFields } from './FeeFields';
 import { RateReport } from './RateReport';
 import { ReceivedField } from './ReceivedField';
+import { RecentRoutes } from './RecentRoutes';
 import { RouteCards } from './RouteCards';
 import type { TransferPartProps } from './transferPartProps';
 import { TransferShortcuts } from './TransferShortcuts';
@@ -63,6 +64,7 @@ export function TransferFields({
         value={value.amount}
         onChange={amount => onChange({ amount })}
       />
+      {!scheduled && replaced.length === 0 && <RecentRoutes {...part} />}
       <RouteCards {...part} preview={preview} />
       {from && preview?.overdraws && (
         <Notice
