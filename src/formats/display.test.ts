@@ -1,3 +1,4 @@
+import { describeInEachZone } from '../testing/timeZones';
 import { createFormats } from './display';
 
 const american = createFormats('en-US');
@@ -9,6 +10,12 @@ it('writes days and months in the order of the locale', () => {
   expect(american.dayLong('2027-01-06')).toBe('Wed, Jan 6, 2027');
   expect(german.month('2027-03')).toBe('März 2027');
   expect(american.monthShort('2027-03')).toBe('Mar');
+});
+
+describeInEachZone(() => {
+  it('names the same day after the device has moved there', () => {
+    expect(american.day('2027-01-01')).toBe('Jan 1, 2027');
+  });
 });
 
 it('keeps the Gregorian year in a region with another calendar', () => {

@@ -1,9 +1,4 @@
-import {
-  type Day,
-  type DayRange,
-  type Month,
-  noonOf,
-} from '../ledger/calendar';
+import { type Day, type DayRange, type Month } from '../ledger/calendar';
 import { remember } from '../ledger/memo';
 import { decimalMarkOf, formatMoney } from '../ledger/money';
 import type { ExchangeRate } from '../ledger/schema';
@@ -46,8 +41,10 @@ function dayFormat(
   const format = new Intl.DateTimeFormat(locale, {
     ...parts,
     calendar: 'gregory',
+    // A formatter keeps the zone that it was made in, and a phone travels.
+    timeZone: 'UTC',
   });
-  return day => format.format(noonOf(day));
+  return day => format.format(Date.parse(`${day}T12:00:00Z`));
 }
 
 function monthFormat(
