@@ -1,7 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+/** Chromium without its window, whose toolbar alone costs over a second of CPU a test. */
+export const HEADLESS_SHELL = 'chromium-headless-shell';
+
 const commands = [
+  HEADLESS_SHELL,
   'chromium',
   'chromium-browser',
   'google-chrome',

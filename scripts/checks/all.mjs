@@ -33,6 +33,7 @@ const checks = [
   },
   { name: 'Prettier', command: 'prettier --check .' },
   { name: 'ESLint', command: 'npm run -s lint -- .' },
+  { name: 'Unused code', command: 'knip' },
   { name: 'TypeScript', command: 'npm run -s typecheck' },
   {
     name: 'Jest',
