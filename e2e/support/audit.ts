@@ -38,7 +38,7 @@ export function auditMonth(page: Page, books: Books, month: number) {
 }
 
 /** Reports > Spending, which must be showing those months. */
-export function auditSpending(page: Page, books: Books, months: number[]) {
+function auditSpending(page: Page, books: Books, months: number[]) {
   const rows = Object.entries(books.categories('expense', months)).map(
     ([category, minor]) => [
       `category-amount-default-${category}`,

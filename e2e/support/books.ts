@@ -12,7 +12,7 @@ export interface Movement {
 }
 
 export const YEN_ACCOUNT = 'Yen';
-export const YEN_PER_EURO = 160;
+const YEN_PER_EURO = 160;
 
 const add = (amounts: number[]) => amounts.reduce((a, b) => a + b, 0);
 const yenInCents = (yen: number) => Math.round((yen * 100) / YEN_PER_EURO);

@@ -51,7 +51,7 @@ export function bookMove(books: Books, move: Move) {
 }
 
 /** Opens a picker, unless it shows the name already. */
-export async function chooseNamed(page: Page, testId: string, name: string) {
+async function chooseNamed(page: Page, testId: string, name: string) {
   if (!(await shown(page, testId).innerText()).includes(name)) {
     await tap(page, testId);
     await page
