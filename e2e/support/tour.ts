@@ -27,9 +27,12 @@ const [bank, savings, loan, dollars, groceries] = [
   'Groceries',
 ].map(idOf);
 
-/** The household with a bill that is due and a transfer that is not. */
+/** The household with a bill that is due, a transfer that is not, and no rate for its yen. */
 export const touredHousehold = {
   ...household,
+  exchangeRates: household.exchangeRates.filter(
+    rate => rate.currency !== 'JPY',
+  ),
   recurringRules: [
     billRule('2027-01-04', {
       accountId: bank,
@@ -40,7 +43,7 @@ export const touredHousehold = {
   ],
 };
 
-const fromRoot = (path: string) => readFileSync(`${__dirname}/../../${path}`);
+const ENCRYPTED = `${__dirname}/../../src/formats/backup/fixtures/v1-encrypted.json`;
 
 function stepsOf({ page, look }: Tour) {
   async function tap(...testIds: string[]) {
@@ -124,18 +127,19 @@ async function entries(tour: Tour) {
   await shown(page, 'entry-list').getByRole('button').first().click();
   await look('stored entry', 'delete');
   await open('undo', 'delete', 'toast-action');
-  await tap('toast-action');
+  await visit('missing entry', '/transaction/gone', 'entry-missing');
 
   await visit('new expense', '/transaction/new', 'entry-amount');
   await peek('category choice', 'entry-category');
+  const blank = await page.screenshot({
+    clip: { x: 0, y: 0, width: 8, height: 8 },
+  });
   const chooser = page.waitForEvent('filechooser');
   await tap('scan-receipt');
   await (
     await chooser
-  ).setFiles(`${__dirname}/../../docs/screenshots/export.png`);
-  await expect(page.getByTestId(/^scan-(filled|unreadable)/)).toBeVisible({
-    timeout: 90_000,
-  });
+  ).setFiles({ name: 'receipt.png', mimeType: 'image/png', buffer: blank });
+  await page.getByTestId('scan-unreadable').waitFor({ timeout: 90_000 });
   await look('scanned', 'receipt-photo');
   await peek('photo', 'receipt-photo');
   await open('entry errors', 'save', 'entry-category-error');
@@ -169,7 +173,8 @@ async function reports(tour: Tour) {
   );
   await open('category', 'selection-open', 'category-months');
   await tap('back');
-  await open('a day', 'spending-days-2026-12-03', 'drill-total');
+  await tap('list-of-spending-days');
+  await open('a day', 'reading-2026-12-03', 'drill-total');
   await open('choosing entries', 'entries-select', 'entries-move');
   await tap('back', 'period-year');
   await open('trends', 'reports-trends', 'net-worth-line');
@@ -216,16 +221,19 @@ async function settings(tour: Tour) {
   await open('rate', 'add-rate', 'rate-value');
 
   await page.goto('/export');
-  await chooseFile(
-    page,
-    fromRoot('src/formats/backup/fixtures/v1-encrypted.json'),
-  );
+  await chooseFile(page, readFileSync(ENCRYPTED));
   await look('passphrase', 'restore-passphrase');
   await close();
   await chooseFile(page, JSON.stringify(backup));
   await look('restore preview', 'restore-confirm');
   await storedPaths(page, 'ledger/manifest');
   await visit('damaged store', '/', 'damaged-store');
+
+  await page.goto('about:blank');
+  const first = await page.context().newPage();
+  await first.goto('/');
+  await first.getByTestId('damaged-store').waitFor();
+  await visit('second tab', '/', 'other-tab');
 }
 
 /** Between them, every screen and each kind of sheet and dialog. They go by test id, so any language will do. */

@@ -42,6 +42,7 @@ function Content(): ReactElement | null {
         icon="browsers-outline"
         title={t('storage.otherTab.title')}
         message={t('storage.otherTab.message')}
+        testID="other-tab"
       />
     );
   }

@@ -70,6 +70,8 @@ export function Sheet({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             indicatorStyle="white"
+            // So that a keyboard can scroll a sheet that has only text.
+            tabIndex={0}
             contentContainerStyle={styles.content}
           >
             {children}
