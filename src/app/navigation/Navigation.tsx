@@ -6,9 +6,10 @@ import {
   DarkTheme,
   NavigationContainer,
   type Theme,
+  useIsFocused,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../../screens/accounts/AccountScreen';
 import { AccountsScreen } from '../../screens/accounts/AccountsScreen';
@@ -30,6 +31,7 @@ import { SpendingEntriesScreen } from '../../screens/spending/SpendingEntriesScr
 import { SpendingScreen } from '../../screens/spending/SpendingScreen';
 import { TransactionsScreen } from '../../screens/transactions/TransactionsScreen';
 import { TransferRouteScreen } from '../../screens/transfers/TransferRouteScreen';
+import { LedgerUpdates } from '../../state/LedgerProvider';
 import { colours } from '../../theme';
 import { linking } from './linking';
 import { TabBar } from './TabBar';
@@ -52,9 +54,26 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
   <TabBar {...props} />
 );
 
+interface ScreenProps {
+  children: ReactNode;
+}
+
+/** Hidden screens stay mounted, and a save should cost no more for each one that was visited. */
+function LiveWhileFocused({ children }: ScreenProps): ReactElement {
+  return <LedgerUpdates paused={!useIsFocused()}>{children}</LedgerUpdates>;
+}
+
+const renderScreen = ({ children }: ScreenProps): ReactElement => (
+  <LiveWhileFocused>{children}</LiveWhileFocused>
+);
+
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={screenOptions}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreen}
+      screenOptions={screenOptions}
+    >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Transactions" component={TransactionsScreen} />
       <Tab.Screen name="Reports" component={ReportsScreen} />
@@ -79,7 +98,10 @@ export function Navigation({
       initialState={atDashboard ? DASHBOARD : undefined}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator
+        screenLayout={renderScreen}
+        screenOptions={screenOptions}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Transaction" component={EntryScreen} />
         <Stack.Screen name="Transfer" component={EntryScreen} />
