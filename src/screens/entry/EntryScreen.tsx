@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../components/format/useFormats';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Loading } from '../../components/ui/Loading';
 import { PushedScreen } from '../../components/ui/PushedScreen';
 import { type Entry, isTransfer } from '../../ledger/entries';
-import { findEntry, type Ledger } from '../../ledger/ledger';
-import { useLedger } from '../../state/LedgerProvider';
+import { absentMonthsIn, findEntry, type Ledger } from '../../ledger/ledger';
+import { useLedger, useLedgerPart } from '../../state/LedgerProvider';
 import { useToday } from '../../state/useToday';
 import { NEW, useAppNavigation, useParams } from '../common/routes';
-import { WhenLoaded } from '../common/WhenLoaded';
 import { EntryForm } from './EntryForm';
 import { blankValues, duplicateValues, valuesOf } from './entryValues';
 
@@ -17,12 +17,19 @@ import { blankValues, duplicateValues, valuesOf } from './entryValues';
 export function EntryScreen(): ReactElement {
   const { id, copyOf } = useParams<'Transaction' | 'Transfer'>();
   const sourceId = id === NEW ? copyOf : id;
-  return sourceId === undefined ? (
-    <BlankEntry />
+  const mayStillLoad = useLedgerPart(
+    ledger =>
+      sourceId !== undefined &&
+      absentMonthsIn(ledger, 'loading').length > 0 &&
+      !findEntry(ledger, sourceId),
+  );
+  if (sourceId === undefined) {
+    return <BlankEntry />;
+  }
+  return mayStillLoad ? (
+    <Loading />
   ) : (
-    <WhenLoaded>
-      <StoredEntry key={`${id} ${copyOf}`} id={sourceId} copies={id === NEW} />
-    </WhenLoaded>
+    <StoredEntry key={`${id} ${copyOf}`} id={sourceId} copies={id === NEW} />
   );
 }
 
