@@ -41,6 +41,9 @@ interface EntryListProps<Item extends { entry: Entry }> {
   ref?: Ref<EntryListHandle>;
 }
 
+/** FlashList's own on a phone. In a browser it would draw twice as far beyond the screen. */
+const DRAW_DISTANCE = 250;
+
 /** Entries that open on a tap and delete on a swipe. It scrolls itself, header included. */
 export function EntryList<Item extends { entry: Entry }>({
   items,
@@ -123,6 +126,7 @@ export function EntryList<Item extends { entry: Entry }>({
       ListEmptyComponent={empty}
       onEndReached={() => onNearEnd?.(items.length)}
       onEndReachedThreshold={2}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       // In a browser, keyboardDismissMode would also end typing when a search returns the list to its top.

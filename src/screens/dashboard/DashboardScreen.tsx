@@ -9,6 +9,7 @@ import { useLedgerPart, useSettings } from '../../state/LedgerProvider';
 import { useCurrentMonth } from '../../state/useToday';
 import { BackupReminder } from '../backup/BackupReminder';
 import { AccountSheet } from '../common/AccountSheet';
+import { Deferred } from '../common/Deferred';
 import { useAppNavigation } from '../common/routes';
 import { StorageNotices } from '../common/StorageNotices';
 import { WhenLoaded } from '../common/WhenLoaded';
@@ -54,12 +55,14 @@ export function DashboardScreen(): ReactElement {
             <QuickActions month={month} />
             <PinOffer />
             <BudgetsCard month={month} />
-            <DueBillsCard />
-            <TopCategoriesCard month={month} />
-            <MonthTrendCard month={month} />
-            <AccountsCard />
-            <RecentCard month={month} />
-            <BackupReminder />
+            <Deferred>
+              <DueBillsCard />
+              <TopCategoriesCard month={month} />
+              <MonthTrendCard month={month} />
+              <AccountsCard />
+              <RecentCard month={month} />
+              <BackupReminder />
+            </Deferred>
           </>
         ) : (
           <>

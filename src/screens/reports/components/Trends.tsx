@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import type { Period } from '../../../ledger/periods';
 import { useLedgerPart } from '../../../state/LedgerProvider';
+import { Deferred } from '../../common/Deferred';
 import { useAppNavigation } from '../../common/routes';
 import { WhenLoaded } from '../../common/WhenLoaded';
 import { CashFlowCard } from './CashFlowCard';
@@ -31,8 +32,10 @@ export function Trends({ period }: { period: Period }): ReactElement {
     <WhenLoaded>
       <InsightTiles period={period} />
       <CategoriesCard period={period} />
-      <CashFlowCard period={period} />
-      <NetWorthCard period={period} />
+      <Deferred>
+        <CashFlowCard period={period} />
+        <NetWorthCard period={period} />
+      </Deferred>
     </WhenLoaded>
   );
 }

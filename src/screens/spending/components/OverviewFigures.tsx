@@ -6,6 +6,7 @@ import { breakdownOf } from '../../../ledger/drillDown';
 import { overviewOf } from '../../../ledger/overview';
 import { useLedger } from '../../../state/LedgerProvider';
 import { useToday } from '../../../state/useToday';
+import { Deferred } from '../../common/Deferred';
 import { NEW, useAppNavigation } from '../../common/routes';
 import { findSelected, OTHER, type Slice, useSlices } from '../hooks/useSlices';
 import { toViewScope } from '../scope';
@@ -51,16 +52,18 @@ export function OverviewFigures({
       ) : (
         <CategoryList rows={rows} {...selection} />
       )}
-      {slices.length > 0 && (
-        <OverTime
-          scope={scope}
-          slices={slices}
-          selected={selected}
-          onShowAll={() => select(null)}
-        />
-      )}
-      <ChangesCard differences={overview.differences} scope={scope} />
-      <RatesCard rates={overview.rates} />
+      <Deferred>
+        {slices.length > 0 && (
+          <OverTime
+            scope={scope}
+            slices={slices}
+            selected={selected}
+            onShowAll={() => select(null)}
+          />
+        )}
+        <ChangesCard differences={overview.differences} scope={scope} />
+        <RatesCard rates={overview.rates} />
+      </Deferred>
     </>
   );
 }
