@@ -34,6 +34,7 @@ async function countPixels({
 
 /** Waits until the chart's canvas shows each of these `#RRGGBB` colours at full strength. */
 export async function expectDrawn(chart: Locator, colours: string[]) {
+  await chart.scrollIntoViewIfNeeded();
   const missing = async () => {
     const png = (await chart.locator('canvas').screenshot()).toString('base64');
     const counts = await chart.page().evaluate(countPixels, { png, colours });

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import {
   Component,
@@ -6,6 +5,9 @@ import {
   type ReactElement,
   type ReactNode,
   Suspense,
+  useEffect,
+  useRef,
+  useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,8 +19,40 @@ const SkiaDrawing = lazy(async () => {
   const { LoadSkiaWeb } =
     await import('@shopify/react-native-skia/lib/module/web');
   await LoadSkiaWeb({ locateFile: () => wasmUrl });
-  return { default: (await import('./SkiaDrawing')).SkiaDrawing };
+  const { SkiaDrawing: Loaded } = await import('./SkiaDrawing');
+  return {
+    default: (props: DrawingProps) => (
+      <OnceInView>
+        <Loaded {...props} />
+      </OnceInView>
+    ),
+  };
 });
+
+const NEAR = { rootMargin: '200px', scrollMargin: '200px' };
+const FILL = { position: 'absolute', inset: 0, pointerEvents: 'none' } as const;
+
+/** Setting up a canvas for WebGL is slow, so it waits until the screen is painted and the chart is near. */
+function OnceInView({ children }: { children: ReactNode }): ReactElement {
+  const place = useRef<HTMLDivElement>(null);
+  const [seen, setSeen] = useState(false);
+  useEffect(() => {
+    const observer = new IntersectionObserver(changes => {
+      if (changes.some(change => change.isIntersecting)) {
+        setSeen(true);
+      }
+    }, NEAR);
+    if (place.current) {
+      observer.observe(place.current);
+    }
+    return () => observer.disconnect();
+  }, []);
+  return (
+    <div ref={place} style={FILL}>
+      {seen && children}
+    </div>
+  );
+}
 
 /** A browser without WebGL, or whose server has stopped, loses the picture but keeps the screen. */
 class Boundary extends Component<{ fallback: ReactNode; children: ReactNode }> {
@@ -33,9 +67,8 @@ class Boundary extends Component<{ fallback: ReactNode; children: ReactNode }> {
   }
 }
 
-/** A browser keeps 16 canvases at most, so a screen under another gives its own back. */
+/** A covered screen keeps its canvases. All screens together have fewer than the 16 that a browser allows. */
 export function Drawing(props: DrawingProps): ReactElement {
-  const isFocused = useIsFocused();
   const { t } = useTranslation();
   const notice = (
     <AppText
@@ -49,7 +82,9 @@ export function Drawing(props: DrawingProps): ReactElement {
   );
   return (
     <Boundary fallback={notice}>
-      <Suspense>{isFocused && <SkiaDrawing {...props} />}</Suspense>
+      <Suspense>
+        <SkiaDrawing {...props} />
+      </Suspense>
     </Boundary>
   );
 }
