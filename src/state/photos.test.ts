@@ -90,6 +90,17 @@ describe('a sweep', () => {
     expect(await files.list('receipts')).toEqual(NAMES);
   });
 
+  it('removes nothing after a fallback, as the later save may open again', async () => {
+    const files = await stored();
+    const store = await openLedgerStore(files, TODAY);
+    const entry = expense(TODAY, 1, { receiptImagePath: 'receipts/stray.jpg' });
+    await store.save({ add: { entries: [entry] } });
+    files.failure = (_operation, path) =>
+      path === 'ledger/manifest-0' ? 'before' : null;
+    await sweepPhotos(await openLedgerStore(files, TODAY));
+    expect(await files.list('receipts')).toEqual(NAMES);
+  });
+
   it('removes nothing while the safety copy cannot be read', async () => {
     const files = await stored();
     const store = await openLedgerStore(files, TODAY);

@@ -84,6 +84,10 @@ export async function sweepPhotos(
   isHeld: (path: string) => boolean = () => false,
 ): Promise<void> {
   const { files } = store;
+  // The save that was passed over may open at the next start, and need its photos.
+  if (store.fellBack) {
+    return;
+  }
   // It takes a turn as a write does, so no save or restore starts to need a photo meanwhile.
   await store
     .replace(async ledger => {
