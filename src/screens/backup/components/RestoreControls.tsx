@@ -33,15 +33,7 @@ export function RestoreControls({
         />
       )}
       {work && !question ? (
-        <>
-          <WorkProgress {...work} />
-          <Button
-            label={t('common.cancel')}
-            variant="secondary"
-            onPress={restore.cancel}
-            testID="restore-cancel"
-          />
-        </>
+        <WorkProgress {...work} onCancel={restore.cancel} />
       ) : (
         <>
           <Button

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/ui/AppText';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
-import { Stack } from '../../../components/ui/Stack';
+import { JobProgress } from '../../common/JobProgress';
 import type { Work } from '../hooks/useRestore';
 
-export function WorkProgress({ task, fraction }: Work): ReactElement {
+export function WorkProgress({
+  task,
+  ...progress
+}: Work & { onCancel?: () => void }): ReactElement {
   const { t } = useTranslation();
-  const label = t(`restore.tasks.${task}`);
   return (
-    <Stack gap="sm" testID="restore-progress">
-      <AppText variant="detail" colour="muted">
-        {label}
-      </AppText>
-      <ProgressBar fraction={fraction} label={label} />
-    </Stack>
+    <JobProgress
+      job="restore"
+      label={t(`restore.tasks.${task}`)}
+      {...progress}
+    />
   );
 }

@@ -1,14 +1,13 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Row } from '../../../components/ui/Row';
 import { Stack } from '../../../components/ui/Stack';
 import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { sharing } from '../../../services/sharing';
 import type { Destination } from '../../../services/sharing/types';
+import { JobProgress } from '../../common/JobProgress';
 import type { ExportJob } from '../hooks/useExportJob';
 
 interface ExportFooterProps {
@@ -84,18 +83,11 @@ function JobStatus({ job, summary }: ExportFooterProps): ReactNode {
     return summary;
   }
   return (
-    <Row>
-      <Stack grow gap="sm">
-        <AppText variant="detail">{t('exporting.working')}</AppText>
-        <ProgressBar fraction={state.progress} label={t('exporting.working')} />
-      </Stack>
-      <Button
-        compact
-        variant="text"
-        label={t('common.cancel')}
-        onPress={job.cancel}
-        testID="export-cancel"
-      />
-    </Row>
+    <JobProgress
+      job="export"
+      label={t('exporting.working')}
+      fraction={state.progress}
+      onCancel={job.cancel}
+    />
   );
 }
