@@ -1,5 +1,5 @@
 import { mkdirSync, truncateSync, writeFileSync } from 'node:fs';
-import { backupText } from '../src/testing/backups';
+import { backupText, PHOTO_PATH } from '../src/testing/backups';
 import { expense, ledgerWith } from '../src/testing/records';
 import { expect, test } from './support';
 import {
@@ -14,6 +14,7 @@ import {
   household,
   setStorageFull,
   shown,
+  startWithBackup,
   startWithHousehold,
 } from './support/flows';
 
@@ -100,6 +101,25 @@ test('a restore from inside an account that the file lacks ends on the dashboard
   await page.getByRole('button', { name: /export/i }).click();
   await restoreFrom(page, small);
   await expect(shown(page, 'total-expense')).toHaveText('€12.00');
+});
+
+test('a backup asks before it leaves out a photo that cannot be read', async ({
+  page,
+}) => {
+  const entry = expense('2027-01-02', 1, { receiptImagePath: PHOTO_PATH });
+  await startWithBackup(
+    page,
+    JSON.parse(backupText(ledgerWith([entry]))),
+    '/export?format=json',
+  );
+  await storedPaths(page, PHOTO_PATH, '');
+  await page.getByTestId('export-save').click();
+  await expect(page.getByText('One photo cannot be read')).toBeVisible();
+  await page.getByTestId('confirm-cancel').click();
+  await expect(page.getByTestId('last-backup')).toContainText('Jan 5');
+  await page.getByTestId('export-save').click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByTestId('last-backup')).toContainText('Jan 6');
 });
 
 test.describe('a store that cannot be opened', () => {

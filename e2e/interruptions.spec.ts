@@ -94,7 +94,7 @@ test('a second tab waits, and then has what the first one saved', async ({
   await startWithLedger(page, own, '/transaction/new');
   const second = await context.newPage();
   await second.goto('/');
-  await expect(second.getByText('Open in another tab')).toBeVisible();
+  await expect(second.getByText('open in another tab')).toBeVisible();
   await shown(page, 'entry-amount').fill('7');
   await choose(page, 'entry-category', 'food');
   await saveEntry(page);

@@ -33,22 +33,25 @@ export async function resetApp(page: Page) {
 }
 
 /** The paths of the app's files. Those that start with `spoiled` are overwritten first. */
-export function storedPaths(page: Page, spoiled?: string) {
-  return page.evaluate(async prefix => {
-    const resultOf = <Result>(request: IDBRequest<Result>) =>
-      new Promise<Result>(resolve => {
-        request.onsuccess = () => resolve(request.result);
-      });
-    const database = await resultOf(indexedDB.open('budget-planner'));
-    const files = () =>
-      database.transaction('files', 'readwrite').objectStore('files');
-    for (const path of (await resultOf(files().getAllKeys())).map(String)) {
-      if (prefix && path.startsWith(prefix)) {
-        files().put({ text: 'spoiled' }, path);
+export function storedPaths(page: Page, spoiled?: string, by = 'spoiled') {
+  return page.evaluate(
+    async ([prefix, text]) => {
+      const resultOf = <Result>(request: IDBRequest<Result>) =>
+        new Promise<Result>(resolve => {
+          request.onsuccess = () => resolve(request.result);
+        });
+      const database = await resultOf(indexedDB.open('budget-planner'));
+      const files = () =>
+        database.transaction('files', 'readwrite').objectStore('files');
+      for (const path of (await resultOf(files().getAllKeys())).map(String)) {
+        if (prefix && path.startsWith(prefix)) {
+          files().put({ text }, path);
+        }
       }
-    }
-    const paths = await resultOf(files().getAllKeys());
-    database.close();
-    return paths.map(String);
-  }, spoiled);
+      const paths = await resultOf(files().getAllKeys());
+      database.close();
+      return paths.map(String);
+    },
+    [spoiled, by],
+  );
 }

@@ -7,7 +7,7 @@ export const storage = {
     'The entries of {{months}} cannot be read. Their file is kept and your balances still count them, but totals and exports lack them. Restore a backup to get them back.',
   lacksMonths: 'without {{months}}',
   otherTab: {
-    title: 'Open in another tab',
+    title: 'Already open in another tab',
     message: 'Close the other tab and your data opens here.',
   },
   problems: {
