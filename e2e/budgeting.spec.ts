@@ -181,14 +181,16 @@ test('a new language and base currency change labels and totals, and a missing r
   await page.getByTestId('rate-value').fill('1,25');
   await expect(page.getByText('€100.00 = $125.00')).toBeVisible();
   await page.getByTestId('save').click();
-  await expect(page.getByTestId('save')).toBeHidden();
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(page.getByTestId('total-expense')).toHaveText('$125.00');
   await expect(page.getByTestId('rate-missing')).toHaveCount(0);
 
   await page.getByTestId('tab-settings').click();
   await choose(page, 'language', 'de');
-  await choose(page, 'base-currency', 'EUR');
+  await page.getByTestId('base-currency').click();
+  await page.getByTestId('option-search').fill('EUR');
+  await page.getByTestId('option-EUR').click();
   await expect(page.getByTestId('tab-dashboard')).toContainText('Übersicht');
   await page.getByTestId('tab-dashboard').click();
   await expect(page.getByTestId('net-worth')).toHaveText('940,00 €');
