@@ -23,6 +23,7 @@ export const phone = {
 
 beforeEach(() => {
   fs.mkdirSync(phone.temporary, { recursive: true });
+  fs.mkdirSync(fileLibrary.CachesDirectoryPath, { recursive: true });
   Object.assign(phone, { writesLeft: Infinity, outcome: 'done', received: [] });
 });
 afterEach(() => fs.rmSync(root, { recursive: true }));

@@ -8,6 +8,7 @@ import {
   types,
 } from '@react-native-documents/picker';
 import { decodeUtf8 } from '../../formats/utf8';
+import { PICKED_NAME } from '../sharing/leftovers';
 import type { PickedText, PickFile } from './types';
 
 /** In one piece, a large file would not fit in Android's heap. */
@@ -47,7 +48,7 @@ async function readText(
     return { problem: 'tooLarge' };
   }
   const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'picked' }],
+    files: [{ uri, fileName: PICKED_NAME }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {

@@ -3,8 +3,8 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { SCAN_PREFIX } from '../sharing/leftovers';
 
-// Names repeat from one launch to the next, so files left by a crash do not pile up.
 let filesWritten = 0;
 
 /** The phone's readers take a file, which exists only while they read it. */
@@ -12,7 +12,7 @@ export async function withPhotoFile<Result>(
   jpegBase64: string,
   read: (path: string) => Promise<Result>,
 ): Promise<Result> {
-  const path = `${CachesDirectoryPath}/receipt-${filesWritten++}.jpg`;
+  const path = `${CachesDirectoryPath}/${SCAN_PREFIX}${filesWritten++}.jpg`;
   await writeFile(path, jpegBase64, 'base64');
   try {
     return await read(path);

@@ -1,4 +1,5 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { CachesDirectoryPath as cache } from '@dr.pogodin/react-native-fs';
 import { sharing } from '.';
 import { phone } from '../../testing/phoneSheets';
 import { Cancelled } from '../runSteps';
@@ -48,6 +49,15 @@ it('keeps a shared file for its reader until the sweep, which takes only exports
   await sharing.sweep();
   await sharing.sweep();
   expect(phone.files()).toEqual(['other.db']);
+});
+
+it('sweeps the copy of a chosen backup and a scanned photo that a crash left', async () => {
+  mkdirSync(`${cache}/5f0c`);
+  writeFileSync(`${cache}/5f0c/picked`, '');
+  writeFileSync(`${cache}/receipt-0.jpg`, '');
+  writeFileSync(`${cache}/fonts.db`, '');
+  await sharing.sweep();
+  expect(phone.files()).toEqual(['fonts.db']);
 });
 
 it.each(['save', 'share'] as const)(

@@ -2,7 +2,8 @@ import { appendFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { sum } from '../../ledger/money';
 import { textToBase64 } from '../files/base64';
 import { stopIfCancelled } from '../runSteps';
-import { stageFile, sweepStagedFiles } from './stagedFile';
+import { sweepLeftovers } from './leftovers';
+import { stageFile } from './stagedFile';
 import type { Sharing } from './types';
 
 const PIECE_LENGTH = 256 * 1024;
@@ -41,5 +42,5 @@ export const sharing: Sharing = {
         watcher.onProgress?.(written / length);
       }
     }),
-  sweep: sweepStagedFiles,
+  sweep: sweepLeftovers,
 };

@@ -1,9 +1,6 @@
 import {
   CachesDirectoryPath,
-  exists,
   mkdir,
-  readDir,
-  TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import {
@@ -13,12 +10,13 @@ import {
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import { v4 as uuid } from 'uuid';
+import { EXPORTS_FOLDER } from './leftovers';
 import type { Delivery, SendFile, TextFile } from './types';
 
 type FileLabel = Pick<TextFile, 'name' | 'mimeType'>;
 
 // Android lets other apps read only from the cache folder.
-const ROOT = `${CachesDirectoryPath}/exports`;
+const ROOT = `${CachesDirectoryPath}/${EXPORTS_FOLDER}`;
 
 async function save(uri: string, file: FileLabel): Promise<Delivery> {
   try {
@@ -73,16 +71,4 @@ export async function stageFile(
     destination === 'save'
       ? save(uri, file).finally(discard)
       : share(uri, file);
-}
-
-export async function sweepStagedFiles(): Promise<void> {
-  if (await exists(ROOT)) {
-    await unlink(ROOT);
-  }
-  // The PDF library writes here, and an interrupted job leaves its file behind.
-  for (const { name, path } of await readDir(TemporaryDirectoryPath)) {
-    if (name.endsWith('.pdf')) {
-      await unlink(path);
-    }
-  }
 }

@@ -2,7 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import CRC32 from 'crc-32';
 
 /** A file that was read, but is not what was written. */
-export class DamagedFile extends Error {}
+class DamagedFile extends Error {}
 
 export function checksumOf(text: string): number {
   // The same number as `CRC32.str` gives, several times sooner.
