@@ -3,7 +3,7 @@ import { bytesToHex, randomBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 /** Without 0 O Q, 1 I L, 2 Z, 5 S, 6 G, 8 B and U V, which look alike on paper. */
 const ALPHABET = 'ACDEFHJKMNPRTWXY3479';
-export const RECOVERY_CODE_LENGTH = 12;
+const RECOVERY_CODE_LENGTH = 12;
 /** Bytes from here up would favour the alphabet's first letters. */
 const FAIR_BYTES = 256 - (256 % ALPHABET.length);
 
