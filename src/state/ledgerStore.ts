@@ -1,5 +1,11 @@
 import type { Store } from '@reduxjs/toolkit';
-import type { Day } from '../ledger/calendar';
+import {
+  addMonths,
+  ALL_TIME,
+  type Day,
+  type Month,
+  monthOf,
+} from '../ledger/calendar';
 import type { Change } from '../ledger/changes';
 import { applyCheckedChange } from '../ledger/checkedChange';
 import type { Ledger } from '../ledger/ledger';
@@ -11,8 +17,11 @@ import {
   SaveFailed,
 } from './persistedStore';
 import { createQueue, type Queue } from './queue';
-import { openStore, readHistory } from './storage/reader';
+import { openStore, readMonths } from './storage/reader';
 import { LedgerWriter } from './storage/writer';
+
+/** These load ahead of the rest, so that Reports and a step back do not wait for all history. */
+const RECENT_MONTHS = 3;
 
 /** A change, or a function that works one out from the ledger as it is when its turn comes. */
 export type Plan = Change | ((ledger: Ledger) => Change | null);
@@ -46,11 +55,22 @@ export async function openLedgerStore(
   let history: Promise<void> | undefined;
   let closed = false;
 
-  async function loadHistory(): Promise<void> {
-    if (opened.manifest && Object.keys(opened.ledger.absentMonths).length > 0) {
-      writer.adopt(await readHistory(files, opened.manifest, opened.ledger));
+  async function loadSince(since: Month): Promise<void> {
+    const { manifest } = opened;
+    const ledger = writer.committed;
+    const months = Object.keys(ledger.absentMonths).filter(
+      month => month >= since,
+    );
+    if (manifest && months.length > 0) {
+      writer.adopt(await readMonths(files, manifest, ledger, months));
       await persisted.write(writer.committed);
     }
+  }
+
+  // A month that could not be read before gets another try.
+  async function loadHistory(): Promise<void> {
+    await loadSince(addMonths(monthOf(today), -RECENT_MONTHS));
+    await loadSince(monthOf(ALL_TIME.from));
   }
 
   const inTurn: Queue = job => {

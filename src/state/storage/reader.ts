@@ -65,7 +65,7 @@ async function readMonth(
 }
 
 /** The ledger with these of its absent months read in, or marked as unreadable. */
-async function readMonths(
+export async function readMonths(
   files: FileStore,
   manifest: Manifest,
   ledger: Ledger,
@@ -90,15 +90,6 @@ async function readMonths(
     );
   }
   return { ...ledger, months, absentMonths };
-}
-
-/** Reads every month that is not in memory. One that failed at opening gets a second try. */
-export function readHistory(
-  files: FileStore,
-  manifest: Manifest,
-  ledger: Ledger,
-): Promise<Ledger> {
-  return readMonths(files, manifest, ledger, Object.keys(ledger.absentMonths));
 }
 
 async function readGeneration(
