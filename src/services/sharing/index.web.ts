@@ -1,3 +1,5 @@
+import { inBatches } from '../../formats/steps';
+import { runSteps } from '../runSteps';
 import type { Sharing } from './types';
 
 // A download reads its blob after the click, so the address outlives it until the next one.
@@ -5,8 +7,10 @@ let lastUrl = '';
 
 export const sharing: Sharing = {
   canShare: false,
-  async stage({ name, mimeType, chunks }) {
-    const blob = new Blob([...chunks], { type: mimeType });
+  async stage({ name, mimeType, chunks }, watcher) {
+    // A blob encodes its text as it is made, which for a whole file would hold up the screen.
+    const parts = inBatches(chunks, 1, batch => new Blob(batch));
+    const blob = new Blob(await runSteps(parts, watcher), { type: mimeType });
     return async () => {
       URL.revokeObjectURL(lastUrl);
       lastUrl = URL.createObjectURL(blob);
