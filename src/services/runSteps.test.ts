@@ -27,8 +27,14 @@ it('runs quick work without a pause', async () => {
 
 it('reports slow work as a share of the whole job', async () => {
   const onProgress = jest.fn();
-  await runSteps(stretch(doubled(100), 0.5, 1), { onProgress });
+  await runSteps(stretch(doubled(300), 0.5, 1), { onProgress });
   expect(onProgress.mock.calls.flat()).toEqual([0.625, 0.75, 0.875, 1]);
+});
+
+it('reports only a few times a second', async () => {
+  const onProgress = jest.fn();
+  await runSteps(doubled(100), { onProgress });
+  expect(onProgress.mock.calls.flat()).toEqual([0.25, 1]);
 });
 
 it('lets a touch in between slices, and does no more once cancelled', async () => {

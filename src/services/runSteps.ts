@@ -1,6 +1,8 @@
 import type { Steps } from '../formats/steps';
 
 const SLICE_MS = 25;
+/** Each report renders a screen, which can take longer than a slice of the work. */
+const REPORT_EVERY_MS = 250;
 
 /** How the user follows and stops a long job. */
 export interface Watcher {
@@ -37,6 +39,7 @@ export async function runSteps<Result>(
   watcher: Watcher = {},
 ): Promise<Result> {
   let sliceEnd = performance.now() + SLICE_MS;
+  let reportDue = 0;
   for (;;) {
     stopIfCancelled(watcher);
     const step = steps.next();
@@ -44,7 +47,10 @@ export async function runSteps<Result>(
       return step.value;
     }
     if (performance.now() >= sliceEnd) {
-      watcher.onProgress?.(step.value);
+      if (sliceEnd >= reportDue) {
+        watcher.onProgress?.(step.value);
+        reportDue = sliceEnd + REPORT_EVERY_MS;
+      }
       await new Promise(resolve => setTimeout(resolve, 0));
       sliceEnd = performance.now() + SLICE_MS;
     }
