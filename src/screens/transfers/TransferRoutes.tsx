@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../components/format/useFormats';
 import { AppText } from '../../components/ui/AppText';
@@ -15,6 +15,9 @@ import { NEW, useAppNavigation } from '../common/routes';
 import { WhenLoaded } from '../common/WhenLoaded';
 import { RouteRow } from './components/RouteRow';
 
+/** As many as fit the screen. The others follow once these are painted. */
+const FIRST_ROUTES = 6;
+
 /** A period's transfers, added up by route. */
 export function TransferRoutes({ period }: { period: Period }): ReactElement {
   return (
@@ -29,6 +32,7 @@ function badgeOf(gaps: Gaps): ReactElement | null {
 }
 
 function Routes({ period }: { period: Period }): ReactElement {
+  const listed = useDeferredValue(Infinity, FIRST_ROUTES);
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useAppNavigation();
@@ -88,7 +92,7 @@ function Routes({ period }: { period: Period }): ReactElement {
           testID: 'transfers-all',
         }}
       >
-        {routes.map(route => {
+        {routes.slice(0, listed).map(route => {
           const { fromAccountId, toAccountId } = route;
           return (
             <RouteRow
