@@ -1,6 +1,6 @@
 import type { Month } from './calendar';
 import { absentMonthsIn, type Ledger } from './ledger';
-import { remember } from './memo';
+import { memoise, remember } from './memo';
 import { sum } from './money';
 import { type Period, rangeOf, splitByMonth } from './periods';
 import type { Budget } from './schema';
@@ -99,8 +99,16 @@ function measureMonths(
   );
 }
 
-export function budgetsOf(ledger: Ledger, month: Month): Budget[] {
-  return ledger.budgets.filter(budget => budget.month === month);
+const budgetsByMonth = memoise((budgets: readonly Budget[]) => {
+  const months = new Map<Month, Budget[]>();
+  for (const budget of budgets) {
+    remember(months, budget.month, (): Budget[] => []).push(budget);
+  }
+  return months;
+});
+
+export function budgetsOf(ledger: Ledger, month: Month): readonly Budget[] {
+  return budgetsByMonth(ledger.budgets).get(month) ?? [];
 }
 
 /** Each category with a limit, most used first. A custom range has none. */
@@ -114,11 +122,12 @@ export function budgetStatuses(ledger: Ledger, period: Period): BudgetStatus[] {
   for (const { month, range } of months) {
     const budgets = budgetsOf(ledger, month);
     const sums = budgets.length > 0 ? accountSums(ledger, { range }) : [];
+    const unreadableMonths = absentMonthsIn(ledger, 'unreadable', range);
     for (const budget of budgets) {
       remember(limits, budget.categoryId, (): MonthLimit[] => []).push({
         budget,
         spending: sums.filter(part => part.categoryId === budget.categoryId),
-        unreadableMonths: absentMonthsIn(ledger, 'unreadable', range),
+        unreadableMonths,
       });
     }
   }

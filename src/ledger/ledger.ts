@@ -131,8 +131,9 @@ export function monthsIn(
   ledger: Ledger,
   range: DayRange = ALL_TIME,
 ): [Month, MonthEntries][] {
-  return sortedMonths(ledger.months).filter(([month]) =>
-    touchesMonth(range, month),
+  const [first, last] = [monthOf(range.from), monthOf(range.to)];
+  return sortedMonths(ledger.months).filter(
+    pair => pair[0] >= first && pair[0] <= last,
   );
 }
 

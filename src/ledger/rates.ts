@@ -1,5 +1,6 @@
 import { decimalsOf } from './currencies';
 import type { Ledger } from './ledger';
+import { memoise, remember } from './memo';
 import { divideRounded } from './money';
 import type { ExchangeRate } from './schema';
 import { compareText } from './text';
@@ -45,6 +46,11 @@ function ownRate(
     : { numerator: scale, denominator: digits, rates: [rate] };
 }
 
+const conversions = memoise<
+  readonly ExchangeRate[],
+  Map<string, Conversion | null>
+>(() => new Map());
+
 /** The pair's own rate, else one through the most recently updated third currency. */
 export function findConversion(
   rates: readonly ExchangeRate[],
@@ -54,7 +60,11 @@ export function findConversion(
   if (from === to) {
     return { numerator: 1n, denominator: 1n, rates: [] };
   }
-  return ownRate(rates, from, to) ?? crossRate(rates, from, to);
+  return remember(
+    conversions(rates),
+    from + to,
+    () => ownRate(rates, from, to) ?? crossRate(rates, from, to),
+  );
 }
 
 function crossRate(

@@ -26,10 +26,7 @@ export interface RulePeriod {
 }
 
 /** Drops the periods before today. It never moves back, so a clock set back repeats nothing. */
-function continuedFromToday(
-  rule: RecurringRule,
-  today: Day,
-): RecurringRule {
+function continuedFromToday(rule: RecurringRule, today: Day): RecurringRule {
   const date = nextDate(rule);
   return date !== null && date < today
     ? { ...rule, nextDue: firstDateFrom(rule, today) }

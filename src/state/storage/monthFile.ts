@@ -54,9 +54,7 @@ export function encodeMonth(entries: MonthEntries): string {
     if (text === null) {
       return NO_TEXT;
     }
-    const index = indexes.get(text) ?? indexes.size;
-    indexes.set(text, index);
-    return index;
+    return indexes.get(text) ?? indexes.set(text, indexes.size).size - 1;
   };
   const rows = entries.map((entry): TransactionRow | TransferRow => {
     const common: CommonCells = [
