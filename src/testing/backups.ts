@@ -1,6 +1,11 @@
 import { parseDocument } from '../formats/backup/document';
 import { readBackup } from '../formats/backup/read';
-import { closeBackup, writeRecords } from '../formats/backup/write';
+import {
+  BACKUP_END,
+  photoText,
+  recordPieces,
+  textOf,
+} from '../formats/backup/write';
 import type { Ledger } from '../ledger/ledger';
 import {
   account,
@@ -100,9 +105,11 @@ export const everyRecord: Ledger = ledgerWith(
 );
 
 export function backupText(ledger: Ledger = everyRecord): string {
-  return closeBackup(finish(writeRecords(ledger, EXPORTED_AT)), [
-    [PHOTO_PATH, PHOTO],
-  ]).join('');
+  return (
+    textOf(recordPieces(ledger, EXPORTED_AT)) +
+    photoText(PHOTO_PATH, PHOTO, true) +
+    BACKUP_END
+  );
 }
 
 export function readText(text: string) {

@@ -9,3 +9,8 @@ export function finish<Result>(steps: Steps<Result>): Result {
     }
   }
 }
+
+/** The text of a file that was made in pieces. */
+export function decoded(chunks: readonly Uint8Array[]): string {
+  return Buffer.concat(chunks).toString();
+}

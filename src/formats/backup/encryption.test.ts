@@ -3,7 +3,7 @@ import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import fc from 'fast-check';
 import { anyLedger } from '../../testing/arbitraries';
 import { contentsOf, EXPORTED_AT, readText } from '../../testing/backups';
-import { finish } from '../../testing/steps';
+import { decoded, finish } from '../../testing/steps';
 import { parseDocument } from './document';
 import {
   decrypt,
@@ -13,7 +13,7 @@ import {
   envelopeOf,
   newEncryption,
 } from './encryption';
-import { closeBackup, writeRecords } from './write';
+import { piecesWithoutPhotos } from './write';
 
 const cheap = {
   ...newEncryption(new Uint8Array(16).fill(1), new Uint8Array(16).fill(2)),
@@ -22,9 +22,10 @@ const cheap = {
 const PIECES = ['Café ', '寿司 🍣', ' end'];
 
 async function seal(pieces: string[], passphrase = 'open sesame') {
-  return finish(
-    encrypt(pieces, cheap, await deriveKey(passphrase, cheap)),
-  ).join('');
+  const bytes = pieces.map(piece => Buffer.from(piece));
+  return decoded(
+    finish(encrypt(bytes, cheap, await deriveKey(passphrase, cheap))),
+  );
 }
 
 async function open(text: string, passphrase = 'open sesame') {
@@ -43,7 +44,9 @@ it('carries any ledger under any passphrase, within the size it foretold', async
       anyLedger,
       fc.string({ unit: 'grapheme' }),
       async (ledger, passphrase) => {
-        const pieces = closeBackup(finish(writeRecords(ledger, EXPORTED_AT)));
+        const pieces = piecesWithoutPhotos(ledger, EXPORTED_AT).map(piece =>
+          piece(),
+        );
         const text = await seal(pieces, passphrase);
         expect(text).not.toContain('amountMinor');
         expect(text.length).toBeLessThanOrEqual(

@@ -123,22 +123,22 @@ export function encryptedSize(sizes: readonly number[]): number {
   );
 }
 
-/** The encrypted file's text, in pieces, for a backup's text in pieces. */
+/** The encrypted file in pieces, for a backup in pieces that each end on a whole character. */
 export function* encrypt(
-  pieces: readonly string[],
+  pieces: readonly Uint8Array[],
   parameters: Encryption,
   key: Uint8Array,
-): Steps<string[]> {
-  const texts = ['', ...pieces];
-  const lines = [openingOf(parameters)];
-  for (const [index, text] of texts.entries()) {
-    const sealed = cipherFor(key, parameters, index, texts.length).encrypt(
-      utf8ToBytes(text),
+): Steps<Uint8Array[]> {
+  const plain = [new Uint8Array(), ...pieces];
+  const lines = [utf8ToBytes(openingOf(parameters))];
+  for (const [index, bytes] of plain.entries()) {
+    const sealed = cipherFor(key, parameters, index, plain.length).encrypt(
+      bytes,
     );
-    lines.push(`${index === 0 ? '' : ','}\n"${toBase64(sealed)}"`);
-    yield index / texts.length;
+    lines.push(utf8ToBytes(`${index === 0 ? '' : ','}\n"${toBase64(sealed)}"`));
+    yield index / plain.length;
   }
-  return [...lines, '\n]}\n'];
+  return [...lines, utf8ToBytes('\n]}\n')];
 }
 
 /** Null for a plain backup. */

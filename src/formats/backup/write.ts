@@ -1,12 +1,10 @@
 import { type Entry, isTransfer } from '../../ledger/entries';
 import { type Ledger, monthsIn } from '../../ledger/ledger';
 import { SCHEMA_VERSION } from '../../ledger/schema';
-import { inBatches, type Steps, stretch } from '../steps';
 import { APP_MARK } from './document';
 import { photoNameOf } from './receipts';
 
 const BATCH = 500;
-const GAP = ',\n';
 
 /** Everything before the entries, with the object left open. */
 function openingOf(ledger: Ledger, exportedAt: string): string {
@@ -25,25 +23,22 @@ function openingOf(ledger: Ledger, exportedAt: string): string {
   }).slice(0, -1);
 }
 
-function* listOf(name: string, entries: Entry[]): Steps<string[]> {
-  const batches = yield* inBatches(entries, BATCH, batch =>
-    // `+` would keep both halves, and the engine would copy them all again at the write.
-    [GAP, JSON.stringify(batch).slice(1, -1)].join(''),
+/** A stretch of a backup's text. It is made only when its turn comes, so the whole text is never in memory. */
+export type Piece = () => string;
+
+function listOf(name: string, entries: Entry[]): Piece[] {
+  const batches = Array.from(
+    { length: Math.ceil(entries.length / BATCH) },
+    (_, index) => () => {
+      const batch = entries.slice(index * BATCH, (index + 1) * BATCH);
+      return (index === 0 ? '' : ',\n') + JSON.stringify(batch).slice(1, -1);
+    },
   );
-  return [
-    `,\n"${name}":[\n`,
-    ...batches.map((batch, index) =>
-      index === 0 ? batch.slice(GAP.length) : batch,
-    ),
-    ']',
-  ];
+  return [() => `,\n"${name}":[\n`, ...batches, () => ']'];
 }
 
-/** A backup's text up to its photos, in pieces. `closeBackup` completes it. */
-export function* writeRecords(
-  ledger: Ledger,
-  exportedAt: string,
-): Steps<string[]> {
+/** A backup up to its photos. Each `photoText` follows, and then `BACKUP_END`. */
+export function recordPieces(ledger: Ledger, exportedAt: string): Piece[] {
   const transactions: Entry[] = [];
   const transfers: Entry[] = [];
   for (const [, entries] of monthsIn(ledger)) {
@@ -52,25 +47,30 @@ export function* writeRecords(
     }
   }
   return [
-    openingOf(ledger, exportedAt),
-    ...(yield* stretch(listOf('transactions', transactions), 0, 0.9)),
-    ...(yield* stretch(listOf('transfers', transfers), 0.9, 1)),
+    () => openingOf(ledger, exportedAt),
+    ...listOf('transactions', transactions),
+    ...listOf('transfers', transfers),
+    () => ',\n"receipts":{',
   ];
 }
 
-/** The whole text, in pieces that each end on a whole character. Photos are in base64, by path. */
-export function closeBackup(
-  records: readonly string[],
-  photos: Iterable<readonly [path: string, base64: string]> = [],
-): string[] {
-  return [
-    ...records,
-    ',\n"receipts":{',
-    ...Array.from(
-      photos,
-      ([path, base64], index) =>
-        `${index === 0 ? '' : ','}\n${JSON.stringify(photoNameOf(path))}:"${base64}"`,
-    ),
-    '}}\n',
-  ];
+export function photoText(
+  path: string,
+  base64: string,
+  isFirst: boolean,
+): string {
+  return `${isFirst ? '' : ','}\n${JSON.stringify(photoNameOf(path))}:"${base64}"`;
+}
+
+export const BACKUP_END = '}}\n';
+
+export function piecesWithoutPhotos(
+  ledger: Ledger,
+  exportedAt: string,
+): Piece[] {
+  return [...recordPieces(ledger, exportedAt), () => BACKUP_END];
+}
+
+export function textOf(pieces: readonly Piece[]): string {
+  return pieces.map(piece => piece()).join('');
 }

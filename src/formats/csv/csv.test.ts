@@ -12,7 +12,7 @@ import {
   ledgerWith,
   transfer,
 } from '../../testing/records';
-import { finish } from '../../testing/steps';
+import { decoded, finish } from '../../testing/steps';
 import { type CsvOptions, writeCsv } from './csv';
 import { type Dialect, dialectOf, DIALECTS } from './dialects';
 
@@ -26,13 +26,15 @@ function csvOf(
   options: Partial<CsvOptions> = {},
 ) {
   const selection = select(ledger, { period: null, ...scope });
-  return finish(
-    writeCsv(ledger, selection, {
-      dialect: 'comma',
-      openingRows: false,
-      ...options,
-    }),
-  ).join('');
+  return decoded(
+    finish(
+      writeCsv(ledger, selection, {
+        dialect: 'comma',
+        openingRows: false,
+        ...options,
+      }),
+    ),
+  );
 }
 
 function rowsOf(csv: string, dialect: Dialect = 'comma') {

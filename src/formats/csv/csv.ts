@@ -1,3 +1,4 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { balancesBefore } from '../../ledger/accountFlows';
 import { decimalsOf } from '../../ledger/currencies';
 import { type Entry, isTransfer } from '../../ledger/entries';
@@ -59,12 +60,12 @@ function nameCells(
   return new Map(records.map(({ id, name }) => [id, textCell(name)]));
 }
 
-/** The file's text in pieces: one row for each movement on a selected account, oldest first. */
+/** The file's bytes in pieces: one row for each movement on a selected account, oldest first. */
 export function* writeCsv(
   ledger: Ledger,
   { accounts, entries, range, hasBalances }: Selection,
   { dialect, openingRows }: CsvOptions,
-): Steps<string[]> {
+): Steps<Uint8Array[]> {
   const writers = new Map(
     accounts.map(account => [account.id, rowWriterFor(account, dialect)]),
   );
@@ -100,8 +101,8 @@ export function* writeCsv(
         )
       : [];
   const rows = yield* inBatches(entries, ENTRIES_PER_STEP, batch =>
-    batch.map(rowsOf).join(''),
+    utf8ToBytes(batch.map(rowsOf).join('')),
   );
   const header = COLUMNS.join(DIALECTS[dialect].separator) + LINE_END;
-  return [BYTE_ORDER_MARK + header, ...openings, ...rows];
+  return [utf8ToBytes(BYTE_ORDER_MARK + header + openings.join('')), ...rows];
 }

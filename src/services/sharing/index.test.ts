@@ -20,10 +20,12 @@ jest.mock(
 const small = {
   name: 'Café-貯金.csv',
   mimeType: 'text/csv',
-  chunks: ['\uFEFFa,', 'é'],
+  chunks: ['\uFEFFa,', 'é'].map(text => Buffer.from(text)),
 };
-// The odd start puts a piece's end in the middle of an emoji.
-const large = { ...small, chunks: ['x', '🍣'.repeat(300_000), 'end'] };
+const large = {
+  ...small,
+  chunks: ['x', '🍣'.repeat(300_000), 'end'].map(text => Buffer.from(text)),
+};
 
 it.each([small, large])(
   'saves the text under its name, and keeps no copy (%#)',
@@ -31,9 +33,9 @@ it.each([small, large])(
     const send = await sharing.stage(file);
     expect(await send('save')).toBe('saved');
     expect(phone.received.map(({ name }) => name)).toEqual([file.name]);
-    expect(
-      phone.received[0]?.bytes.equals(Buffer.from(file.chunks.join(''))),
-    ).toBe(true);
+    expect(phone.received[0]?.bytes.equals(Buffer.concat(file.chunks))).toBe(
+      true,
+    );
     expect(phone.files()).toEqual([]);
   },
 );
@@ -87,6 +89,6 @@ it('reports progress, and leaves no part of a file when cancelled', async () => 
   await expect(
     sharing.stage(large, { signal: controller.signal, onProgress }),
   ).rejects.toThrow(Cancelled);
-  expect(onProgress.mock.calls).toEqual([[expect.closeTo(0.44)]]);
+  expect(onProgress.mock.calls).toEqual([[expect.closeTo(1 / 3)]]);
   expect(phone.files()).toEqual([]);
 });

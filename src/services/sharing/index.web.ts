@@ -8,8 +8,8 @@ let lastUrl = '';
 export const sharing: Sharing = {
   canShare: false,
   async stage({ name, mimeType, chunks }, watcher) {
-    // A blob encodes its text as it is made, which for a whole file would hold up the screen.
-    const parts = inBatches(chunks, 1, batch => new Blob(batch));
+    // A blob copies its bytes as it is made, which for a whole file would hold up the screen.
+    const parts = inBatches(chunks, 1, batch => new Blob(batch as BlobPart[]));
     const blob = new Blob(await runSteps(parts, watcher), { type: mimeType });
     return async () => {
       URL.revokeObjectURL(lastUrl);

@@ -4,8 +4,8 @@ export interface TextFile {
   /** With its extension, and no folder. */
   name: string;
   mimeType: string;
-  /** The text in pieces of any size, so that it never has to be one string. */
-  chunks: readonly string[];
+  /** UTF-8 in pieces that are each quick to write. As strings, they could take twice the memory. */
+  chunks: readonly Uint8Array[];
 }
 
 export type Destination = 'save' | 'share';

@@ -7,15 +7,15 @@ import {
   PHOTO_PATH,
   readText,
 } from '../../testing/backups';
+import { decoded } from '../../testing/steps';
 import { type BackupRequest, BackupTooLarge, makeBackup } from './makeBackup';
 
 const files = new FakeFiles([[PHOTO_PATH, PHOTO]]);
 const request = { exportedAt: EXPORTED_AT, withPhotos: true, passphrase: null };
 
 async function make(changes: Partial<BackupRequest> = {}) {
-  return (
-    await makeBackup(files, everyRecord, { ...request, ...changes })
-  ).chunks.join('');
+  const made = await makeBackup(files, everyRecord, { ...request, ...changes });
+  return decoded(made.chunks);
 }
 
 it('holds the photos unless asked not to', async () => {

@@ -2,7 +2,12 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { MAX_BACKUP_BYTES } from '../../formats/backup/document';
 import { encryptedSize } from '../../formats/backup/encryption';
 import { photoPathsIn } from '../../formats/backup/receipts';
-import { closeBackup, writeRecords } from '../../formats/backup/write';
+import {
+  BACKUP_END,
+  photoText,
+  recordPieces,
+  textOf,
+} from '../../formats/backup/write';
 import { inBatches } from '../../formats/steps';
 import type { Ledger } from '../../ledger/ledger';
 import { sum } from '../../ledger/money';
@@ -16,8 +21,6 @@ import {
 import { readPhoto } from '../photos';
 import { encryptWith } from './passphrase';
 
-const MAX_BYTES_PER_CHARACTER = 3;
-
 export interface BackupRequest {
   exportedAt: string;
   withPhotos: boolean;
@@ -27,7 +30,7 @@ export interface BackupRequest {
 }
 
 export interface MadeBackup {
-  chunks: string[];
+  chunks: Uint8Array[];
   /** Photos that were asked for and could not be read. */
   lostPhotos: number;
 }
@@ -35,20 +38,20 @@ export interface MadeBackup {
 /** A restore would refuse the file for its size. */
 export class BackupTooLarge extends Error {}
 
-/** Stops as soon as they cannot fit, so that memory never holds more than one backup's worth. */
-async function readPhotos(
+/** Stops as soon as they pass the limit, so that memory never holds more than one backup's worth. */
+async function photoChunks(
   files: FileStore,
   paths: string[],
   maxBytes: number,
   watcher: Watcher,
-): Promise<Map<string, string>> {
-  const photos = new Map<string, string>();
+): Promise<Uint8Array[]> {
+  const chunks: Uint8Array[] = [];
   let size = 0;
   for (const [index, path] of paths.entries()) {
     stopIfCancelled(watcher);
     const photo = await readPhoto(files, path);
     if (photo) {
-      photos.set(path, photo);
+      chunks.push(utf8ToBytes(photoText(path, photo, chunks.length === 0)));
       size += photo.length;
     }
     if (size > maxBytes) {
@@ -56,31 +59,10 @@ async function readPhotos(
     }
     watcher.onProgress?.((index + 1) / paths.length);
   }
-  return photos;
+  return chunks;
 }
 
-async function fits(
-  pieces: string[],
-  sizeOf: (sizes: number[]) => number,
-  maxBytes: number,
-  { signal }: Watcher,
-): Promise<boolean> {
-  // Most backups fit whatever their characters are, which saves measuring them.
-  if (
-    sizeOf(pieces.map(piece => piece.length * MAX_BYTES_PER_CHARACTER)) <=
-    maxBytes
-  ) {
-    return true;
-  }
-  const measuring = inBatches(
-    pieces,
-    1,
-    ([piece = '']) => utf8ToBytes(piece).length,
-  );
-  return sizeOf(await runSteps(measuring, { signal })) <= maxBytes;
-}
-
-/** The text of a backup file. Rejects with `BackupTooLarge` rather than make one that cannot be restored. */
+/** The bytes of a backup file. Rejects with `BackupTooLarge` rather than make one that cannot be restored. */
 export async function makeBackup(
   files: FileStore,
   ledger: Ledger,
@@ -95,36 +77,32 @@ export async function makeBackup(
   const written = passphrase === null ? 1 : 0.2;
   const paths = withPhotos ? photoPathsIn(ledger) : [];
   const photosRead = paths.length > 0 ? written / 2 : 0;
-  const photos = await readPhotos(
+  const photos = await photoChunks(
     files,
     paths,
     maxBytes,
     watchStretch(watcher, 0, photosRead),
   );
   const records = await runSteps(
-    writeRecords(ledger, exportedAt),
+    inBatches(recordPieces(ledger, exportedAt), 1, pieces =>
+      utf8ToBytes(textOf(pieces)),
+    ),
     watchStretch(watcher, photosRead, written),
   );
-  const pieces = closeBackup(records, photos);
-  if (
-    !(await fits(
-      pieces,
-      passphrase === null ? sum : encryptedSize,
-      maxBytes,
-      watcher,
-    ))
-  ) {
+  const plain = [...records, ...photos, utf8ToBytes(BACKUP_END)];
+  const sizeOf = passphrase === null ? sum : encryptedSize;
+  if (sizeOf(plain.map(chunk => chunk.length)) > maxBytes) {
     throw new BackupTooLarge();
   }
   return {
     chunks:
       passphrase === null
-        ? pieces
+        ? plain
         : await encryptWith(
             passphrase,
-            pieces,
+            plain,
             watchStretch(watcher, written, 1),
           ),
-    lostPhotos: paths.length - photos.size,
+    lostPhotos: paths.length - photos.length,
   };
 }

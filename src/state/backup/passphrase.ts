@@ -37,9 +37,9 @@ function keyFor(
 
 export async function encryptWith(
   passphrase: string,
-  pieces: readonly string[],
+  pieces: readonly Uint8Array[],
   watcher: Watcher,
-): Promise<string[]> {
+): Promise<Uint8Array[]> {
   const parameters = newEncryption(
     randomBytes(SALT_BYTES),
     randomBytes(NONCE_PREFIX_BYTES),

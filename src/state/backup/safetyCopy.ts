@@ -1,17 +1,17 @@
 import * as z from 'zod';
 import type { Backup } from '../../formats/backup/read';
 import { photoPathsIn } from '../../formats/backup/receipts';
-import { closeBackup, writeRecords } from '../../formats/backup/write';
+import { piecesWithoutPhotos, textOf } from '../../formats/backup/write';
 import type { Ledger } from '../../ledger/ledger';
 import type { FileStore } from '../../services/files/types';
-import { runSteps, type Watcher, watchStretch } from '../../services/runSteps';
+import type { Watcher } from '../../services/runSteps';
 import { currentInstant, newId } from '../stamps';
 import { checkPlain } from './openBackup';
 
 export const SAFETY_FOLDER = 'safety';
 
-/** About 4 MB. A phone cannot pass a whole large backup to its file system at once. */
-const PIECES_PER_PART = 24;
+/** About 1.5 MB, which a phone makes and writes without holding up the screen. */
+const PIECES_PER_PART = 8;
 
 /** A safety copy is this small file, and a plain backup in the numbered parts beside it. */
 const indexSchema = z.object({
@@ -30,19 +30,14 @@ export async function writeSafetyCopy(
   watcher: Watcher,
 ): Promise<string> {
   const path = `${SAFETY_FOLDER}/${newId()}.json`;
-  const pieces = closeBackup(
-    await runSteps(
-      writeRecords(ledger, currentInstant()),
-      watchStretch(watcher, 0, 0.5),
-    ),
-  );
+  const pieces = piecesWithoutPhotos(ledger, currentInstant());
   const parts = Math.ceil(pieces.length / PIECES_PER_PART);
   for (let part = 0; part < parts; part += 1) {
     await files.writeText(
       `${path}.${part}`,
-      pieces.splice(0, PIECES_PER_PART).join(''),
+      textOf(pieces.splice(0, PIECES_PER_PART)),
     );
-    watcher.onProgress?.(0.5 + (0.5 * (part + 1)) / parts);
+    watcher.onProgress?.((part + 1) / parts);
   }
   const index: SafetyIndex = {
     parts,
