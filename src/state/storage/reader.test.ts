@@ -62,6 +62,20 @@ test('a passing read error costs nothing at the next start', async () => {
   expect(balanceOf(await reopened(files), 'bank')).toBe(-5551);
 });
 
+test('a month that is read at the second try is not kept as damaged', async () => {
+  const { files } = await twoGenerations();
+  let reads = 0;
+  files.failure = (operation, path) =>
+    operation === 'read' && path.includes('2026-11') && reads++ === 0
+      ? 'before'
+      : null;
+  const store = await openLedgerStore(files, TODAY);
+  await store.save({ add: { entries: [expense('2026-11-11', 2)] } });
+  await store.save({ add: { entries: [expense(TODAY, 3)] } });
+  await store.close();
+  expect(keptAside(files)).toEqual([]);
+});
+
 test('a damaged old month is named, badged and closed to writes, and its file outlives a restore', async () => {
   const { files, newest } = await twoGenerations();
   const damaged = damage(files, `ledger/${newest.months['2026-11'].file}`);

@@ -48,6 +48,8 @@ export class LedgerWriter {
   /** Takes note that more of the committed ledger is now in memory. */
   adopt(loaded: Ledger): void {
     this.committed = loaded;
+    // A second try may have read one of them.
+    this.unreadable.clear();
     for (const month of absentMonthsIn(loaded, 'unreadable')) {
       this.unreadable.add(this.current?.months[month]?.file ?? '');
     }
