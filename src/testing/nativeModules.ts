@@ -44,7 +44,7 @@ function fileSystem(system: System, root: string) {
   };
 }
 
-function keychain() {
+export function keychain() {
   type Options = { service: string };
   const items = new Map<string, object>();
   return {
