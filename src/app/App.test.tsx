@@ -84,6 +84,17 @@ function launch(system: System, modules: object) {
       patiently(() => expect(app.getByTestId(id).props.children).toBe(text)),
     lacks: (id: string) =>
       patiently(() => expect(app.queryByTestId(id)).toBeNull()),
+    /** What iOS reports of the screen beneath when a swipe back begins. */
+    startSwipingBack: () =>
+      act(async () =>
+        app.UNSAFE_root.findAll(({ props }) => props.onWillAppear)
+          .at(0)
+          .props.onWillAppear(),
+      ),
+    /** The text on the lowest screen, hidden or not. */
+    beneath: (id: string) =>
+      app.getAllByTestId(id, { includeHiddenElements: true }).at(0).props
+        .children,
     becomes: (state: string) =>
       act(async () =>
         AppState.addEventListener.mock.calls.forEach(([, listener]) =>
@@ -128,7 +139,16 @@ it.each(['android', 'ios'] as const)(
     await type('transfer-amount', '200');
     await press('save');
     await shows('net-worth', '€954.50');
-    await press('tab-transactions', 'tab-reports', 'tab-settings');
+
+    await press('all-accounts', 'add-account');
+    await type('account-name', 'Purse');
+    await type('account-opening', '10');
+    await press('sheet-save');
+    await shows('net-worth', '€964.50');
+    expect(phone.beneath('net-worth')).toBe('€954.50');
+    await phone.startSwipingBack();
+    expect(phone.beneath('net-worth')).toBe('€964.50');
+    await press('back', 'tab-transactions', 'tab-reports', 'tab-settings');
 
     await press('settings-export', 'format-csv', 'export-save');
     await patiently(() => expect(lastSent()).toMatch(/Café 寿司.*200\.00/));
@@ -149,11 +169,11 @@ it.each(['android', 'ios'] as const)(
     );
     await phone.enterPin();
     await press('restore-pick', 'restore-confirm');
-    await shows('net-worth', '€954.50');
+    await shows('net-worth', '€964.50');
 
     phone = launch(system, modules);
     await phone.enterPin();
-    await phone.shows('net-worth', '€954.50');
+    await phone.shows('net-worth', '€964.50');
     complaints.forEach(complaint => expect(complaint).not.toHaveBeenCalled());
   },
   // With an empty cache, Jest first compiles the whole app.

@@ -6,10 +6,9 @@ import {
   DarkTheme,
   NavigationContainer,
   type Theme,
-  useIsFocused,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountScreen } from '../../screens/accounts/AccountScreen';
 import { AccountsScreen } from '../../screens/accounts/AccountsScreen';
@@ -31,9 +30,9 @@ import { SpendingEntriesScreen } from '../../screens/spending/SpendingEntriesScr
 import { SpendingScreen } from '../../screens/spending/SpendingScreen';
 import { TransactionsScreen } from '../../screens/transactions/TransactionsScreen';
 import { TransferRouteScreen } from '../../screens/transfers/TransferRouteScreen';
-import { LedgerUpdates } from '../../state/LedgerProvider';
 import { colours } from '../../theme';
 import { linking } from './linking';
+import { stackLayout, tabLayout } from './screenLayouts';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -54,24 +53,11 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
   <TabBar {...props} />
 );
 
-interface ScreenProps {
-  children: ReactNode;
-}
-
-/** Hidden screens stay mounted, and a save should cost no more for each one that was visited. */
-function LiveWhileFocused({ children }: ScreenProps): ReactElement {
-  return <LedgerUpdates paused={!useIsFocused()}>{children}</LedgerUpdates>;
-}
-
-const renderScreen = ({ children }: ScreenProps): ReactElement => (
-  <LiveWhileFocused>{children}</LiveWhileFocused>
-);
-
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
-      screenLayout={renderScreen}
+      screenLayout={tabLayout}
       screenOptions={screenOptions}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
@@ -98,10 +84,7 @@ export function Navigation({
       initialState={atDashboard ? DASHBOARD : undefined}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <Stack.Navigator
-        screenLayout={renderScreen}
-        screenOptions={screenOptions}
-      >
+      <Stack.Navigator screenLayout={stackLayout} screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Transaction" component={EntryScreen} />
         <Stack.Screen name="Transfer" component={EntryScreen} />
