@@ -69,6 +69,22 @@ test('an account is added, edited, deleted and brought back', async ({
   await expect(shown(page, 'accounts-loan')).toBeHidden();
   await shown(page, 'toast-action').click();
   await expect(shown(page, 'net-worth')).toHaveText('-$900.00');
+
+  // A card opens as owed, unless the switch says otherwise.
+  await shown(page, 'add-account').click();
+  await shown(page, 'account-name').fill('Visa');
+  await shown(page, 'account-type-card').click();
+  await shown(page, 'account-opening').fill('100');
+  await shown(page, 'sheet-save').click();
+  await expect(shown(page, 'net-worth')).toHaveText('-$1,000.00');
+  await shown(page, 'accounts-card').getByRole('button').click();
+  for (const field of ['account-owed', 'account-name']) {
+    await shown(page, 'account-edit').click();
+    await shown(page, field).click();
+    await shown(page, 'sheet-save').click();
+    await expect(shown(page, 'sheet-save')).toBeHidden();
+    await expect(shown(page, 'account-balance')).toHaveText('$100.00');
+  }
 });
 
 test('an account in use is archived instead of deleted, and one without a rate is left out', async ({

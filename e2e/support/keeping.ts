@@ -124,7 +124,7 @@ export async function openAccount(
     await tap(page, `option-${currency}`);
   }
   await shown(page, 'account-opening').fill(plain(Math.abs(minor), name));
-  if (minor < 0 && type !== 'loan') {
+  if (minor < 0 !== ['loan', 'card'].includes(type)) {
     await tap(page, 'account-owed');
   }
   await saveSheet(page);

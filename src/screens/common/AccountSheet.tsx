@@ -62,10 +62,12 @@ export function AccountSheet({
         openingBalanceMinor === 0
           ? ''
           : writeAmount(Math.abs(openingBalanceMinor), original.currency),
-      owed: openingBalanceMinor < 0,
+      owed: openingBalanceMinor === 0 ? null : openingBalanceMinor < 0,
     },
   });
-  const { type, currency, colour, owed } = watch();
+  const { type, currency, colour } = watch();
+  // A card's statement shows what is owed as a positive figure.
+  const owed = watch('owed') ?? type === 'card';
   const currencyFixed = isAccountInUse(ledger, original.id);
 
   const submit = handleSubmit(values => {
