@@ -37,7 +37,7 @@ interface EntryListProps<Item extends { entry: Entry }> {
   onNearEnd?: (shown: number) => void;
   header?: ReactElement;
   footer?: ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
   ref?: Ref<EntryListHandle>;
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormats } from '../../../components/format/useFormats';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -40,12 +40,14 @@ export function RouteTransfers({
   const ledger = useLedger();
   const { limit, showMore } = usePaging(range);
   const { routes } = useMemo(() => routeTotals(ledger, range), [ledger, range]);
+  // A screen of rows takes as long to draw as all above it, so the sums are painted first.
+  const rowLimit = useDeferredValue(limit, 0);
   const items = useMemo(
     () =>
       transfersOnRoute(ledger, ends, range)
-        .slice(0, limit)
+        .slice(0, rowLimit)
         .map(entry => ({ entry })),
-    [ledger, ends, range, limit],
+    [ledger, ends, range, rowLimit],
   );
   const backEnds = {
     fromAccountId: ends.toAccountId,
@@ -91,11 +93,13 @@ export function RouteTransfers({
         </Stack>
       }
       empty={
-        <EmptyState
-          icon="swap-horizontal-outline"
-          title={t('transfers.none')}
-          message={t('transfers.noneOnRoute')}
-        />
+        there ? undefined : (
+          <EmptyState
+            icon="swap-horizontal-outline"
+            title={t('transfers.none')}
+            message={t('transfers.noneOnRoute')}
+          />
+        )
       }
     />
   );
