@@ -46,7 +46,19 @@ function launch(system: System, modules: object) {
       `react-native/Libraries/Utilities/Platform.${system}.js`,
     ),
   );
-  const { AppRegistry, AppState, NativeModules } = require('react-native');
+  const {
+    AppRegistry,
+    AppState,
+    BackHandler,
+    NativeModules,
+  } = require('react-native');
+  const backListeners = new Set<() => boolean>();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_, listener) => {
+      backListeners.add(listener);
+      return { remove: () => backListeners.delete(listener) };
+    });
   Object.assign(NativeModules, modules);
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../index');
@@ -95,6 +107,11 @@ function launch(system: System, modules: object) {
     beneath: (id: string) =>
       app.getAllByTestId(id, { includeHiddenElements: true }).at(0).props
         .children,
+    /** False if nothing takes the press, so that Android would leave the app. */
+    pressBack: () =>
+      act(async () =>
+        [...backListeners].reverse().some(listener => listener()),
+      ),
     becomes: (state: string) =>
       act(async () =>
         AppState.addEventListener.mock.calls.forEach(([, listener]) =>
@@ -118,6 +135,12 @@ it.each(['android', 'ios'] as const)(
     let phone = launch(system, modules);
     const { press, type, shows, lacks, patiently } = phone;
 
+    await press('first-run-next', 'first-run-next');
+    expect(await phone.pressBack()).toBe(true);
+    await lacks('first-run-skip-pin');
+    expect(await phone.pressBack()).toBe(true);
+    await lacks('base-currency');
+    expect(await phone.pressBack()).toBe(false);
     await press('first-run-next', 'first-run-next');
     await phone.enterPin();
     await phone.enterPin();

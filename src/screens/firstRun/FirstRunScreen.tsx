@@ -4,6 +4,7 @@ import { SelectField } from '../../components/forms/SelectField';
 import { Button } from '../../components/ui/Button';
 import { isCurrency } from '../../ledger/currencies';
 import { readDeviceLocale } from '../../services/deviceLocale';
+import { useLock } from '../../state/lock/appLock';
 import { RestoreButton } from '../backup/RestoreButton';
 import { defaultCategories } from '../categories/defaultCategories';
 import { CurrencyField } from '../common/CurrencyField';
@@ -11,6 +12,7 @@ import { LANGUAGE_OPTIONS } from '../common/options';
 import { useQuickSave } from '../common/useQuickSave';
 import { FirstRunPinStep } from '../lock/FirstRunPinStep';
 import { StepPage } from './StepPage';
+import { useBackButton } from './useBackButton';
 
 function deviceCurrency(): string {
   const { currency } = readDeviceLocale();
@@ -23,6 +25,14 @@ export function FirstRunScreen(): ReactElement {
   const { save } = useQuickSave();
   const [step, setStep] = useState<'language' | 'currency' | 'pin'>('language');
   const [baseCurrency, setBaseCurrency] = useState(deviceCurrency);
+  const { hasPin } = useLock();
+  const stepsBack = {
+    language: null,
+    currency: () => setStep('language'),
+    // Once a PIN is set the page shows its recovery code, which a step back would lose.
+    pin: hasPin ? null : () => setStep('currency'),
+  };
+  useBackButton(stepsBack[step]);
 
   function finish(): void {
     // A failure's Retry can still be on screen when a later try has worked.
@@ -51,7 +61,7 @@ export function FirstRunScreen(): ReactElement {
           <Button
             label={t('common.back')}
             variant="text"
-            onPress={() => setStep('language')}
+            onPress={stepsBack.currency}
           />
         }
       >
