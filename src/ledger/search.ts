@@ -22,6 +22,14 @@ export interface EntryFilter {
   text?: string;
 }
 
+/** Whether it asks for anything beyond a range of days. */
+export function isFiltered(filter: EntryFilter): boolean {
+  const { accountIds = [], categoryIds = [], types = [], text = '' } = filter;
+  return [accountIds, categoryIds, types, text.trim()].some(
+    part => part.length > 0,
+  );
+}
+
 const foldedNotes = memoise((entries: MonthEntries) =>
   entries.map(entry => foldText(entry.note)),
 );
@@ -54,7 +62,8 @@ function matcher({
   };
 }
 
-function monthSearch(
+/** Gives a month's matches, oldest first. */
+export function monthSearch(
   ledger: Ledger,
   filter: EntryFilter,
 ): (entries: MonthEntries) => Entry[] {

@@ -1,12 +1,17 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { useFormats } from '../../../components/format/useFormats';
 import { dayNet } from '../../../ledger/dayNet';
-import { type EntryFilter, newestEntries } from '../../../ledger/search';
+import {
+  type EntryFilter,
+  isFiltered,
+  newestEntries,
+} from '../../../ledger/search';
 import { useLedger } from '../../../state/LedgerProvider';
 import { EntryList } from '../../common/EntryList';
 import { UnreadableTag } from '../../common/UnreadableTag';
 import { usePaging } from '../../common/usePaging';
 import { WhenLoaded } from '../../common/WhenLoaded';
+import { MatchSummary } from './MatchSummary';
 import { NoMatches } from './NoMatches';
 
 interface MatchesProps {
@@ -30,6 +35,9 @@ export const Matches = memo(function MatchesContent(
   return (
     <>
       <UnreadableTag range={filter.range} />
+      {isFiltered(filter) && items.length > 0 && (
+        <MatchSummary filter={filter} />
+      )}
       <EntryList
         items={items}
         query={filter}

@@ -5,6 +5,7 @@ import { ChipRow } from '../../../components/ui/ChipRow';
 import { IconButton } from '../../../components/ui/IconButton';
 import { PeriodStepper } from '../../../components/ui/PeriodStepper';
 import { shiftPeriod } from '../../../ledger/periods';
+import { isFiltered } from '../../../ledger/search';
 import { useSettings } from '../../../state/LedgerProvider';
 import { useCurrentMonth } from '../../../state/useToday';
 import {
@@ -13,7 +14,7 @@ import {
   TypesChip,
 } from '../../common/filterChips';
 import type { ViewScope } from '../../common/routes';
-import { isFiltered, type ListScope, NO_FILTERS } from '../hooks/useListScope';
+import { type ListScope, NO_FILTERS } from '../hooks/useListScope';
 
 interface ScopeControlsProps {
   scope: ListScope;

@@ -14,11 +14,6 @@ interface ListScopeState {
   setText: (text: string) => void;
 }
 
-export function isFiltered(scope: ListScope): boolean {
-  const { accountIds, categoryIds, types } = scope;
-  return accountIds.length + categoryIds.length + types.length > 0;
-}
-
 function completed(scope: ViewScope, month: Month): ListScope {
   return {
     period: scope.period ?? { kind: 'month', month },
