@@ -7,6 +7,8 @@ import {
   ledgerWith,
 } from '../src/testing/records';
 import { expect, test } from './support';
+import { choose } from './support/entries';
+import { euros } from './support/figures';
 import {
   household,
   householdFigures,
@@ -20,8 +22,6 @@ import {
 
 const AMBER = 'rgb(245, 158, 11)';
 const RED = 'rgb(248, 113, 113)';
-const euros = (minor: number) =>
-  (minor / 100).toLocaleString('en-US', { style: 'currency', currency: 'EUR' });
 
 async function addGroceries(page: Page, amount: string) {
   await page.getByTestId('tab-add').click();
@@ -29,11 +29,6 @@ async function addGroceries(page: Page, amount: string) {
   await page.getByTestId('recent-category-default-groceries').click();
   await page.getByTestId('save').click();
   await expect(page.getByTestId('save')).toBeHidden();
-}
-
-async function choose(page: Page, field: string, option: string) {
-  await shown(page, field).click();
-  await page.getByTestId(`option-${option}`).click();
 }
 
 test.describe('in Ireland', () => {

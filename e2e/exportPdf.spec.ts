@@ -7,6 +7,7 @@ import {
 } from '../src/testing/records';
 import { expect, test } from './support';
 import { exportPath, printExport, readPdf } from './support/exports';
+import { euros } from './support/figures';
 import {
   householdFigures,
   idOf,
@@ -16,11 +17,6 @@ import {
 
 const [december, , year] = householdFigures.periods;
 const DECEMBER = { kind: 'month', month: '2026-12' } as const;
-
-const euros = (minor: number, locale = 'en') =>
-  (minor / 100)
-    .toLocaleString(locale, { style: 'currency', currency: 'EUR' })
-    .replace(/\s/g, ' ');
 
 test('a month prints on Letter with every category, and headers on each page', async ({
   page,

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { ledgerWith } from '../src/testing/records';
 import { expect, test } from './support';
+import { storedPaths } from './support/backups';
 import { saveEntry } from './support/entries';
 import { setStorageFull, shown, startWithLedger } from './support/flows';
 
@@ -47,19 +48,9 @@ async function scan(page: Page, buffer: Buffer) {
   ).setFiles({ name: 'receipt.png', mimeType: 'image/png', buffer });
 }
 
-function countPhotos(page: Page) {
-  return page.evaluate(async () => {
-    const result = <Value>(request: IDBRequest<Value>) =>
-      new Promise<Value>(
-        resolve => (request.onsuccess = () => resolve(request.result)),
-      );
-    const database = await result(indexedDB.open('budget-planner'));
-    const paths = await result(
-      database.transaction('files').objectStore('files').getAllKeys(),
-    );
-    database.close();
-    return paths.filter(path => String(path).startsWith('receipts/')).length;
-  });
+async function countPhotos(page: Page) {
+  const paths = await storedPaths(page);
+  return paths.filter(path => path.startsWith('receipts/')).length;
 }
 
 // Like every flow, these fail on any request that leaves the app.

@@ -2,16 +2,12 @@ import type { Page } from '@playwright/test';
 import { account, ledgerWith } from '../src/testing/records';
 import { billRule, transferRule, withRules } from '../src/testing/rules';
 import { expect, test } from './support';
+import { choose, expectBalances } from './support/entries';
 import { setStorageFull, shown, startWithLedger } from './support/flows';
 
 async function reopenOn(page: Page, day: string, path = '/recurring') {
   await page.clock.setSystemTime(`${day}T09:00Z`);
   await page.goto(path);
-}
-
-async function choose(page: Page, field: string, id: string) {
-  await shown(page, field).click();
-  await shown(page, `option-${id}`).click();
 }
 
 const onlyRule = (page: Page) =>
@@ -31,13 +27,6 @@ async function expectPosted(page: Page, days: string[], accountId = 'bank') {
       ).sort(),
     )
     .toEqual(days);
-}
-
-async function expectBalances(page: Page, balances: Record<string, string>) {
-  await page.goto('/accounts');
-  for (const [id, balance] of Object.entries(balances)) {
-    await expect(shown(page, `account-balance-${id}`)).toHaveText(balance);
-  }
 }
 
 for (const [year, february] of [

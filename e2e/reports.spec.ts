@@ -10,6 +10,7 @@ import {
 import { colours } from '../src/theme/colours';
 import { expect, test } from './support';
 import { expectDrawn } from './support/charts';
+import { euros, expectTexts } from './support/figures';
 import {
   household,
   householdFigures,
@@ -18,24 +19,10 @@ import {
   startEmpty,
   startWithHousehold,
   startWithLedger,
+  tap,
 } from './support/flows';
 
 const FINGER_REST_MS = 200;
-
-const euros = (minor: number) =>
-  (minor / 100).toLocaleString('en-US', { style: 'currency', currency: 'EUR' });
-
-async function click(page: Page, ...testIds: string[]) {
-  for (const testId of testIds) {
-    await shown(page, testId).click();
-  }
-}
-
-async function expectTexts(page: Page, texts: Record<string, string | RegExp>) {
-  for (const [testId, text] of Object.entries(texts)) {
-    await expect(shown(page, testId), testId).toHaveText(text);
-  }
-}
 
 async function centreOf(element: Locator) {
   await element.scrollIntoViewIfNeeded();
@@ -67,7 +54,7 @@ async function swipe(page: Page, from: Locator, right: number, down: number) {
 test('trends match the household’s figures and draw them', async ({ page }) => {
   const [december, quarter, year] = householdFigures.periods;
   await startWithHousehold(page, '/reports');
-  await click(page, 'reports-trends');
+  await tap(page, 'reports-trends');
   await expectTexts(page, {
     'trends-net-worth': euros(householdFigures.netWorth),
   });
@@ -75,7 +62,7 @@ test('trends match the household’s figures and draw them', async ({ page }) =>
     `Wed, Jan 6, 2027; Net worth: ${euros(householdFigures.netWorth)}`,
   );
 
-  await click(page, 'period-previous');
+  await tap(page, 'period-previous');
   await expectTexts(page, {
     'trends-income': euros(december.income),
     'trends-expense': euros(december.expense),
@@ -100,19 +87,19 @@ test('trends match the household’s figures and draw them', async ({ page }) =>
     'cash-flow-readout': `December 2026Income${euros(december.income)}Expenses${euros(december.expense)}`,
   });
 
-  await click(page, 'period-quarter', 'period-previous');
+  await tap(page, 'period-quarter', 'period-previous');
   await expectTexts(page, { 'trends-expense': euros(quarter.expense) });
-  await click(page, 'period-year');
+  await tap(page, 'period-year');
   await expectTexts(page, { 'trends-expense': euros(year.expense) });
   await expect(shown(page, 'cash-flow').getByRole('button')).toHaveCount(12);
 
-  await click(page, 'reports-spending');
+  await tap(page, 'reports-spending');
   await expectTexts(page, { 'spending-total': euros(year.expense) });
   await expect(page.getByTestId('spending-export')).toHaveCount(0);
-  await click(page, 'tab-settings', 'tab-reports');
+  await tap(page, 'tab-settings', 'tab-reports');
   await page.reload();
   await expectTexts(page, { 'spending-total': euros(year.expense) });
-  await click(page, 'reports-export');
+  await tap(page, 'reports-export');
   await expect(shown(page, 'period-year')).toBeChecked();
   expect(decodeURIComponent(page.url())).toMatch(/export.*"month":"2026-/);
   await page.goBack();
@@ -123,7 +110,7 @@ test('a sideways drag reads a chart, and an upright one scrolls', async ({
   page,
 }) => {
   await startWithHousehold(page, '/reports');
-  await click(page, 'reports-trends');
+  await tap(page, 'reports-trends');
   const august = shown(page, 'cash-flow-2026-08-01');
   const october = shown(page, 'cash-flow-2026-10-01');
   const readout = shown(page, 'cash-flow-readout');
@@ -169,7 +156,7 @@ test('insights leave a card payment out and badge a missing rate', async ({
     },
   );
   await startWithLedger(page, ledger, '/reports');
-  await click(page, 'reports-trends', 'period-previous');
+  await tap(page, 'reports-trends', 'period-previous');
   await expectTexts(page, {
     'insight-top': 'food',
     'insight-daily': '€9.68',
@@ -186,11 +173,11 @@ test('insights leave a card payment out and badge a missing rate', async ({
     ).toHaveAccessibleName(/€460\.00/);
   }
 
-  await click(page, 'period-previous');
+  await tap(page, 'period-previous');
   await expectTexts(page, {
     'insight-change-detail': 'The figures are incomplete.',
   });
-  await click(page, 'rate-missing');
+  await tap(page, 'rate-missing');
   await expect(page).toHaveURL(/rates\/edit\?currency=JPY/);
 });
 
@@ -200,7 +187,7 @@ test('periods with nothing in them say so', async ({ page }) => {
     ledgerWith([], { accounts: [account('bank')] }),
     '/reports',
   );
-  await click(page, 'reports-trends');
+  await tap(page, 'reports-trends');
   await expectTexts(page, {
     'insight-top-detail': 'No spending in this period.',
     'insight-daily': '€0.00',
@@ -208,7 +195,7 @@ test('periods with nothing in them say so', async ({ page }) => {
     'trends-net-worth': '€0.00',
   });
   for (const step of ['period-custom', 'period-year', 'period-next']) {
-    await click(page, step);
+    await tap(page, step);
     expect(await shown(page, 'reports').innerHTML()).not.toMatch(
       /NaN|Infinity|∞/,
     );
@@ -221,7 +208,7 @@ test('periods with nothing in them say so', async ({ page }) => {
 test('without an account, trends lead to adding one', async ({ page }) => {
   await startEmpty(page);
   await page.goto('/reports');
-  await click(page, 'reports-trends');
+  await tap(page, 'reports-trends');
   await page.getByRole('button', { name: 'Add an account' }).click();
   await expect(page).toHaveURL(/accounts/);
 });
@@ -229,7 +216,7 @@ test('without an account, trends lead to adding one', async ({ page }) => {
 test('the dashboard’s lines end on the month’s totals', async ({ page }) => {
   const [december] = householdFigures.periods;
   await startWithHousehold(page);
-  await click(page, 'period-previous');
+  await tap(page, 'period-previous');
   await expectDrawn(shown(page, 'month-trend'), [
     colours.income,
     colours.expense,

@@ -2,14 +2,16 @@ import AxeBuilder from '@axe-core/playwright';
 import { budget, category, expense, ledgerWith } from '../src/testing/records';
 import { expect, test } from './support';
 import { expectDrawn } from './support/charts';
+import { euros } from './support/figures';
 import {
   householdFigures,
   idOf,
   shown,
   startWithHousehold,
   startWithLedger,
+  tap,
 } from './support/flows';
-import { addUp, euros, idsOf, spendingAt, tap } from './support/spending';
+import { addUp, idsOf, spendingAt } from './support/spending';
 
 const DECEMBER = spendingAt({ kind: 'month', month: '2026-12' });
 const [RENT, GROCERIES, TRAVEL] = ['#6366F1', '#22C55E', '#EC4899'];

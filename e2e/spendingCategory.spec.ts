@@ -8,8 +8,7 @@ import {
   transfer,
 } from '../src/testing/records';
 import { expect, test } from './support';
-import { setStorageFull, shown, startWithLedger } from './support/flows';
-import { tap } from './support/spending';
+import { setStorageFull, shown, startWithLedger, tap } from './support/flows';
 
 const VALUES = /^valued-/;
 

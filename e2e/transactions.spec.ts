@@ -5,6 +5,7 @@ import {
   shown,
   startEmpty,
   startWithLedger,
+  tap,
 } from './support/flows';
 import { listed, scrollListTo, swipeLeft } from './support/lists';
 
@@ -29,10 +30,8 @@ function expectTitles(page, titles) {
     .toEqual(titles);
 }
 
-async function filterBy(page, chip, id) {
-  await shown(page, `filter-${chip}`).click();
-  await shown(page, `option-${id}`).click();
-  await shown(page, 'options-done').click();
+function filterBy(page, chip, id) {
+  return tap(page, `filter-${chip}`, `option-${id}`, 'options-done');
 }
 
 test('lists a month by day, and searches it or all time without losing the field', async ({

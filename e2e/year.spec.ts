@@ -5,7 +5,7 @@ import { restoreFrom } from './support/backups';
 import { Books, dayIn, monthsFrom, YEN_ACCOUNT } from './support/books';
 import { saveEntry } from './support/entries';
 import { downloadExport } from './support/exports';
-import { shown, startEmpty } from './support/flows';
+import { shown, startEmpty, tap } from './support/flows';
 import {
   bookEntry,
   bookMove,
@@ -18,7 +18,6 @@ import {
   saveSheet,
   spend,
 } from './support/keeping';
-import { tap } from './support/spending';
 
 test.use({ now: '2027-01-25T09:00', locale: 'en-IE' });
 

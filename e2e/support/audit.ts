@@ -2,16 +2,10 @@ import { expect, type Page } from '@playwright/test';
 import Papa from 'papaparse';
 import { type Books, money, monthsFrom, plain } from './books';
 import { downloadExport, printExport, readPdf } from './exports';
-import { shown } from './flows';
-import { tap } from './spending';
+import { expectTexts } from './figures';
+import { tap } from './flows';
 
 const YEAR = monthsFrom(0, 12);
-
-async function expectTexts(page: Page, texts: Record<string, string>) {
-  for (const [id, text] of Object.entries(texts)) {
-    await expect(shown(page, id), id).toHaveText(text);
-  }
-}
 
 function budgetTexts(books: Books, months: number[], prefix: string) {
   return Object.fromEntries(

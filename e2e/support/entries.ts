@@ -1,10 +1,9 @@
 import { expect, type Page } from '@playwright/test';
-import { shown } from './flows';
+import { shown, tap } from './flows';
 
 /** Opens a picker and chooses one of its options. */
 export async function choose(page: Page, testId: string, optionId: string) {
-  await shown(page, testId).click();
-  await page.getByTestId(`option-${optionId}`).click();
+  await tap(page, testId, `option-${optionId}`);
 }
 
 /** Saves the entry form and waits until it has closed. */

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { isTransfer } from '../../src/ledger/entries';
-import type { Ledger } from '../../src/ledger/ledger';
+import { type Ledger, TABLE_NAMES } from '../../src/ledger/ledger';
 
 const readExample = (name: string) =>
   JSON.parse(readFileSync(`${__dirname}/../../examples/${name}`, 'utf8'));
@@ -19,6 +19,12 @@ export function idOf(name: string): string {
 /** Screens stay in the page under the one on top, so the same test id can occur twice. */
 export function shown(page: Page, testId: string) {
   return page.getByTestId(testId).filter({ visible: true }).last();
+}
+
+export async function tap(page: Page, ...testIds: string[]) {
+  for (const testId of testIds) {
+    await shown(page, testId).click();
+  }
 }
 
 export async function chooseFile(
@@ -75,27 +81,13 @@ export function startWithHousehold(page: Page, path = '/', settings = {}) {
 
 /** For a ledger made with the builders in src/testing. */
 export function startWithLedger(page: Page, ledger: Ledger, path = '/') {
-  const {
-    settings,
-    accounts,
-    categories,
-    budgets,
-    recurringRules,
-    exchangeRates,
-  } = ledger;
   const entries = Object.values(ledger.months).flat();
   const backup = {
     app: 'budget',
     schemaVersion: 1,
     exportedAt: '2027-01-05T18:00:00.000Z',
-    ...{
-      settings,
-      accounts,
-      categories,
-      budgets,
-      recurringRules,
-      exchangeRates,
-    },
+    settings: ledger.settings,
+    ...Object.fromEntries(TABLE_NAMES.map(name => [name, ledger[name]])),
     transactions: entries.filter(entry => !isTransfer(entry)),
     transfers: entries.filter(isTransfer),
   };

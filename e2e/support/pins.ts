@@ -1,13 +1,10 @@
 import { expect, type Page } from '@playwright/test';
-import { shown } from './flows';
+import { shown, tap } from './flows';
 
 export const PIN = '2580';
 
-export async function enterPin(page: Page, pin: string) {
-  for (const digit of pin) {
-    await shown(page, `pin-key-${digit}`).click();
-  }
-  await shown(page, 'pin-submit').click();
+export function enterPin(page: Page, pin: string) {
+  return tap(page, ...[...pin].map(digit => `pin-key-${digit}`), 'pin-submit');
 }
 
 export async function noteCode(page: Page) {

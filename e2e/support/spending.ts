@@ -1,23 +1,11 @@
 import type { Page } from '@playwright/test';
 import { sum } from '../../src/ledger/money';
 import type { Period } from '../../src/ledger/periods';
-import { shown } from './flows';
 
-export async function tap(page: Page, ...testIds: string[]) {
-  for (const id of testIds) {
-    await shown(page, id).click();
-  }
-}
+export { tap } from './flows';
 
 export function spendingAt(period: Period) {
   return `/spending?scope=${encodeURIComponent(JSON.stringify({ period }))}`;
-}
-
-export function euros(minor: number) {
-  return (minor / 100).toLocaleString('en-US', {
-    style: 'currency',
-    currency: 'EUR',
-  });
 }
 
 /** The sum, in cents, of the amounts that these elements show. */

@@ -10,7 +10,9 @@ import {
   setStorageFull,
   shown,
   startWithBackup,
+  tap as tapOn,
 } from './flows';
+import { enterPin } from './pins';
 
 interface Tour {
   page: Page;
@@ -46,13 +48,8 @@ export const touredHousehold = {
 const ENCRYPTED = `${__dirname}/../../src/formats/backup/fixtures/v1-encrypted.json`;
 
 function stepsOf({ page, look }: Tour) {
-  async function tap(...testIds: string[]) {
-    for (const testId of testIds) {
-      await shown(page, testId).click();
-    }
-  }
   async function open(name: string, by: string, testId = by) {
-    await tap(by);
+    await tapOn(page, by);
     await look(name, testId);
   }
   async function close() {
@@ -62,7 +59,7 @@ function stepsOf({ page, look }: Tour) {
     await expect(windows).toHaveCount(count - 1);
   }
   return {
-    tap,
+    tap: (...testIds: string[]) => tapOn(page, ...testIds),
     open,
     close,
     /** Opens a sheet or dialog and closes it again. */
@@ -74,20 +71,18 @@ function stepsOf({ page, look }: Tour) {
       await page.goto(path);
       await look(name, testId);
     },
-    enterPin: (pin: string) =>
-      tap(...[...pin].map(digit => `pin-key-${digit}`), 'pin-submit'),
   };
 }
 
 async function firstRunAndLock(tour: Tour) {
   const { page, look } = tour;
-  const { tap, open, peek, visit, enterPin } = stepsOf(tour);
+  const { tap, open, peek, visit } = stepsOf(tour);
   await visit('welcome', '/', 'language');
   await open('first currency', 'first-run-next', 'base-currency');
   await peek('currencies', 'base-currency');
   await open('first PIN', 'first-run-next', 'pin-submit');
-  await enterPin('2580');
-  await enterPin('2580');
+  await enterPin(page, '2580');
+  await enterPin(page, '2580');
   await look('recovery code', 'recovery-code');
   await open('empty dashboard', 'recovery-done', 'add-first-account');
   await open('empty accounts', 'open-accounts', 'add-account');
@@ -104,7 +99,7 @@ async function firstRunAndLock(tour: Tour) {
   await open('present PIN', 'pin-change', 'pin-submit');
   await visit('lock', '/', 'forgot-pin');
   for (let tries = 0; tries < 5; tries++) {
-    await enterPin('1111');
+    await enterPin(page, '1111');
     await expect(
       page.getByTestId(tries < 4 ? 'pin-error' : 'lockout'),
     ).toBeVisible();

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import * as fs from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { diskCalls } from './diskCalls';
 
 // The Kotlin and Objective-C side of each library, so that its own JavaScript runs above it.
 
@@ -20,16 +21,8 @@ function fileSystem(system: System, root: string) {
       FileTypeRegular: '0',
       FileTypeDirectory: '1',
     }),
-    exists: async (path: string) => fs.existsSync(path),
-    mkdir: async (path: string) => fs.mkdirSync(path, { recursive: true }),
+    ...diskCalls,
     stat: async (path: string) => ({ size: fs.statSync(path).size }),
-    unlink: async (path: string) => fs.rmSync(path, { recursive: true }),
-    readDir: async (path: string) =>
-      fs.readdirSync(path, { withFileTypes: true }).map(entry => ({
-        name: entry.name,
-        path: join(path, entry.name),
-        type: entry.isFile() ? '0' : '1',
-      })),
     readFile: async (path: string) => fs.readFileSync(path, 'base64'),
     read: async (path: string, length: number, start: number) =>
       fs.readFileSync(path).toString('base64', start, start + length),
@@ -39,7 +32,7 @@ function fileSystem(system: System, root: string) {
       fs.appendFileSync(path, base64, 'base64'),
     async moveFile(from: string, to: string) {
       if (system === 'ios' && fs.existsSync(to)) throw new Error('It exists');
-      fs.renameSync(from, to);
+      await diskCalls.moveFile(from, to);
     },
   };
 }

@@ -2,6 +2,7 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { diskCalls } from './diskCalls';
 
 // Stand-ins for the phone's file, picker and share libraries, over a real folder.
 
@@ -39,12 +40,7 @@ const writer =
 export const fileLibrary = {
   CachesDirectoryPath: join(root, 'cache'),
   TemporaryDirectoryPath: phone.temporary,
-  exists: async (path: string) => fs.existsSync(path),
-  mkdir: async (path: string) => fs.mkdirSync(path, { recursive: true }),
-  unlink: async (path: string) => fs.rmSync(path, { recursive: true }),
-  moveFile: async (from: string, to: string) => fs.renameSync(from, to),
-  readDir: async (path: string) =>
-    fs.readdirSync(path).map(name => ({ name, path: join(path, name) })),
+  ...diskCalls,
   read: async (path: string, length: number) =>
     fs.readFileSync(path, 'ascii').slice(0, length),
   writeFile: writer('w'),
