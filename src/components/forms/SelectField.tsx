@@ -4,7 +4,7 @@ import { PickerField, type PickerFieldProps } from './PickerField';
 
 type SelectFieldProps<Id extends string> = Omit<
   PickerFieldProps,
-  'value' | 'leading' | 'icon' | 'onPress'
+  'value' | 'detail' | 'leading' | 'icon' | 'onPress'
 > &
   Pick<OptionSheetProps<Id>, 'options' | 'value' | 'onChange'>;
 
@@ -13,7 +13,6 @@ export function SelectField<Id extends string>({
   value,
   onChange,
   create,
-  detail,
   ...field
 }: SelectFieldProps<Id>): ReactElement {
   const [open, setOpen] = useState(false);
@@ -23,7 +22,7 @@ export function SelectField<Id extends string>({
       <PickerField
         {...field}
         value={chosen?.label}
-        detail={detail ?? chosen?.detail}
+        detail={chosen?.detail}
         leading={chosen?.leading}
         onPress={() => setOpen(true)}
       />

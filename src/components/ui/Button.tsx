@@ -1,10 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  ActivityIndicator,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import {
   colours,
   CONTROL_HEIGHT,
@@ -36,7 +31,6 @@ interface ButtonProps extends Action {
   compact?: boolean;
   /** Shares a row equally with its neighbours; a wrapping row stacks them for large text. */
   grow?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Button({
@@ -46,7 +40,6 @@ export function Button({
   disabled,
   compact,
   grow,
-  style,
   ...action
 }: ButtonProps): ReactElement {
   const share = useTextRoom(112);
@@ -61,7 +54,6 @@ export function Button({
         styles[variant],
         compact && styles.compact,
         grow && share,
-        style,
       ]}
     >
       {busy ? (

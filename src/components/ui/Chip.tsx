@@ -13,7 +13,6 @@ interface ChipProps extends Action {
   icon?: IconName;
   iconColour?: Colour;
   trailingIcon?: IconName;
-  disabled?: boolean;
   /** `radio` where choosing one chip unchooses the others. */
   role?: Role;
 }

@@ -15,7 +15,6 @@ interface DialogProps {
   icon?: IconName;
   colour?: Colour;
   onClose: () => void;
-  testID?: string;
   /** Any fields, then the buttons. They are stacked. */
   children: ReactNode;
 }
@@ -27,7 +26,6 @@ export function Dialog({
   icon,
   colour,
   onClose,
-  testID,
   children,
 }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
@@ -42,11 +40,7 @@ export function Dialog({
       onClose={onClose}
       style={styles.window}
     >
-      <Rise
-        distance={space.lg}
-        testID={testID}
-        style={[styles.dialog, margins]}
-      >
+      <Rise distance={space.lg} style={[styles.dialog, margins]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colours, space } from '../../theme';
-import { AppText } from './AppText';
 
-export function Loading({ message }: { message?: string }): ReactElement {
+export function Loading(): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.loading}>
@@ -13,11 +12,6 @@ export function Loading({ message }: { message?: string }): ReactElement {
         size="large"
         color={colours.accent}
       />
-      {message ? (
-        <AppText variant="detail" colour="muted" align="center">
-          {message}
-        </AppText>
-      ) : null}
     </View>
   );
 }
@@ -27,7 +21,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.md,
     padding: space.section,
   },
 });

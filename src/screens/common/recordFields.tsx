@@ -12,9 +12,7 @@ interface RecordFieldProps {
   label?: string;
   value: string | null;
   onChange: (id: string) => void;
-  detail?: string;
   error?: string;
-  hint?: string;
   testID?: string;
 }
 
