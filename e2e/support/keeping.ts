@@ -1,8 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { type Books, type Movement, plain } from './books';
 import { choose, saveEntry } from './entries';
-import { shown } from './flows';
-import { tap } from './spending';
+import { shown, tap } from './flows';
 
 export interface Spending {
   account: string;

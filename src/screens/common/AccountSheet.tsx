@@ -18,7 +18,7 @@ import { useLedger } from '../../state/LedgerProvider';
 import { currentInstant, newId } from '../../state/stamps';
 import { ACCOUNT_ICONS } from './accountIcon';
 import { CurrencyField } from './CurrencyField';
-import { FormAmount, FormText } from './formFields';
+import { EDITED, FormAmount, FormText } from './formFields';
 import { FormSheet } from './FormSheet';
 import { nextColour } from './nextColour';
 import { useFieldRules } from './useFieldRules';
@@ -28,8 +28,6 @@ interface AccountSheetProps extends RecordSheetProps<Account> {
   /** The account to edit; a new one without it. */
   account?: Account;
 }
-
-const EDITED = { shouldDirty: true };
 
 export function AccountSheet({
   account,

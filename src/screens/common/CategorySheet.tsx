@@ -12,7 +12,7 @@ import {
 } from '../../ledger/schema';
 import { useLedgerPart } from '../../state/LedgerProvider';
 import { newId } from '../../state/stamps';
-import { FormText } from './formFields';
+import { EDITED, FormText } from './formFields';
 import { FormSheet } from './FormSheet';
 import { nextColour } from './nextColour';
 import { type RecordSheetProps, useRecordSave } from './useRecordSave';
@@ -22,8 +22,6 @@ interface CategorySheetProps extends RecordSheetProps<Category> {
   /** The category to edit; a new one without it. */
   category?: Category;
 }
-
-const EDITED = { shouldDirty: true };
 
 export function CategorySheet({
   kind,

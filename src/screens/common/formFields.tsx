@@ -18,6 +18,9 @@ type Bound<Values extends FieldValues, Props> = Omit<
   name: FieldPathByValue<Values, string>;
 };
 
+/** Makes a value set from code count as typed, so that leaving the form asks first. */
+export const EDITED = { shouldDirty: true };
+
 /** A text field of a form, checked by one of the schema's rules. */
 export function FormText<Values extends FieldValues>({
   control,

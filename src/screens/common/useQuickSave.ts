@@ -4,10 +4,9 @@ import { showToast } from '../../components/ui/toast';
 import type { Change } from '../../ledger/changes';
 import { useLedgerStore } from '../../state/LedgerProvider';
 import type { Plan } from '../../state/ledgerStore';
-import { describeSaveProblem } from './saveProblem';
+import { describeSaveProblem, showSaveProblem } from './saveProblem';
 
 export const UNDO_MS = 5000;
-export const ERROR_MS = 15_000;
 
 interface QuickSave {
   /**
@@ -48,17 +47,11 @@ export function useQuickSave(): QuickSave {
         onSaved?.();
         return true;
       } catch (error) {
-        const { message, canRetry } = describeSaveProblem(error, t);
-        const retry = {
-          label: t('common.retry'),
-          onPress: () => save(plan, undoMessage, onSaved),
-        };
-        showToast({
-          message,
-          tone: 'error',
-          durationMs: ERROR_MS,
-          action: canRetry ? retry : undefined,
-        });
+        showSaveProblem(
+          describeSaveProblem(error, t),
+          () => save(plan, undoMessage, onSaved),
+          t,
+        );
         return false;
       }
     }

@@ -14,6 +14,7 @@ import { exchangeRateSchema } from '../../ledger/schema';
 import { useLedger } from '../../state/LedgerProvider';
 import { currentInstant } from '../../state/stamps';
 import { CurrencyField } from '../common/CurrencyField';
+import { EDITED } from '../common/formFields';
 import { useParams } from '../common/routes';
 import { SaveButton } from '../common/SaveButton';
 import { useDiscardGuard } from '../common/useDiscardGuard';
@@ -22,7 +23,6 @@ import { useFormSave } from '../common/useFormSave';
 import { useQuickSave } from '../common/useQuickSave';
 
 const EXAMPLE_UNITS = 100;
-const EDITED = { shouldDirty: true };
 
 export function RateScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useLedgerStore } from '../../../state/LedgerProvider';
 import { keepPhotosTidy } from '../../../state/photoKeeping';
-import { ERROR_MS, UNDO_MS } from '../../common/useQuickSave';
+import { ERROR_MS } from '../../common/saveProblem';
+import { UNDO_MS } from '../../common/useQuickSave';
 
 /** An undo whose write fails can still be retried while its error shows. */
 const GRACE_MS = UNDO_MS + ERROR_MS;

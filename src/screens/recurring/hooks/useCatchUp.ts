@@ -6,13 +6,12 @@ import type { Ledger } from '../../../ledger/ledger';
 import { catchUp } from '../../../ledger/schedule';
 import { useLedgerStore } from '../../../state/LedgerProvider';
 import { useToday } from '../../../state/useToday';
-import { describeSaveProblem } from '../../common/saveProblem';
+import { describeSaveProblem, showSaveProblem } from '../../common/saveProblem';
 import { currentMoment } from '../currentMoment';
 import { describePosted } from '../describePosted';
 import { nowAndOnReturn } from '../nowAndOnReturn';
 
 const NEWS_MS = 6000;
-const ERROR_MS = 15_000;
 
 /** Posts what is due on opening, on a return, on a new day, and when rules or accounts change, as in a restore. */
 export function useCatchUp(): void {
@@ -40,13 +39,8 @@ export function useCatchUp(): void {
         }
       } catch (error) {
         const { message: reason, canRetry } = describeSaveProblem(error, t);
-        const retry = { label: t('common.retry'), onPress: run };
-        showToast({
-          message: t('recurring.notPosted', { reason }),
-          tone: 'error',
-          durationMs: ERROR_MS,
-          action: canRetry ? retry : undefined,
-        });
+        const message = t('recurring.notPosted', { reason });
+        showSaveProblem({ message, canRetry }, run, t);
       }
     }
 
