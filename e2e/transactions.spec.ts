@@ -46,6 +46,8 @@ test('lists a month by day, and searches it or all time without losing the field
     'Mon, Jan 4, 2027\n+€1,600.00',
   ]);
 
+  await expect(shown(page, 'match-summary')).toBeHidden();
+
   await shown(page, 'search').click();
   await page.keyboard.type('cafe');
   await expectTitles(page, ['CAFÉ Rouge']);
@@ -58,6 +60,9 @@ test('lists a month by day, and searches it or all time without losing the field
   await expect(page.getByText('Nothing in this period')).toBeVisible();
   await shown(page, 'empty-action').click();
   await expectTitles(page, ['CAFÉ Rouge', 'Old café']);
+  await expect(shown(page, 'match-summary')).toHaveText(
+    '2 entries · Expenses €7.70',
+  );
   await shown(page, 'search').fill('dollars');
   await expectTitles(page, ['bank → dollars']);
 });
@@ -75,6 +80,9 @@ test('filters by account, category and type, and hands them to the export', asyn
   await shown(page, 'filter-clear').click();
   await filterBy(page, 'types', 'income');
   await expectTitles(page, ['Salary']);
+  await expect(shown(page, 'match-summary')).toHaveText(
+    '1 entry · Income €2,500.00',
+  );
 
   await shown(page, 'transactions-export').click();
   await expect(page).toHaveURL(/export/);
