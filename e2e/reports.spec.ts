@@ -87,9 +87,9 @@ test('trends match the household’s figures and draw them', async ({ page }) =>
     'cash-flow-readout': `December 2026Income${euros(december.income)}Expenses${euros(december.expense)}`,
   });
 
-  await tap(page, 'period-quarter', 'period-previous');
+  await tap(page, 'period-kind', 'option-quarter', 'period-previous');
   await expectTexts(page, { 'trends-expense': euros(quarter.expense) });
-  await tap(page, 'period-year');
+  await tap(page, 'period-kind', 'option-year');
   await expectTexts(page, { 'trends-expense': euros(year.expense) });
   await expect(shown(page, 'cash-flow').getByRole('button')).toHaveCount(12);
 
@@ -194,8 +194,12 @@ test('periods with nothing in them say so', async ({ page }) => {
     'insight-change-detail': 'Nothing to compare.',
     'trends-net-worth': '€0.00',
   });
-  for (const step of ['period-custom', 'period-year', 'period-next']) {
-    await tap(page, step);
+  for (const steps of [
+    ['period-kind', 'option-custom'],
+    ['period-kind', 'option-year'],
+    ['period-next'],
+  ]) {
+    await tap(page, ...steps);
     expect(await shown(page, 'reports').innerHTML()).not.toMatch(
       /NaN|Infinity|∞/,
     );

@@ -21,7 +21,11 @@ test('the household’s month, quarter and year match its known figures', async 
 }) => {
   await startWithHousehold(page);
   await tap(page, 'period-previous', 'top-categories');
-  const ways = [[], ['period-quarter', 'period-previous'], ['period-year']];
+  const ways = [
+    [],
+    ['period-kind', 'option-quarter', 'period-previous'],
+    ['period-kind', 'option-year'],
+  ];
   for (const [index, period] of householdFigures.periods.entries()) {
     await tap(page, ...ways[index]);
     await expect(shown(page, 'spending-total')).toHaveText(
@@ -40,6 +44,9 @@ test('the household’s month, quarter and year match its known figures', async 
   }
   await page.reload();
   await expect(shown(page, 'period-label')).toHaveText('2026');
+  await tap(page, 'period-current');
+  await expect(shown(page, 'period-label')).toHaveText('2027');
+  await expect(shown(page, 'period-current')).toBeHidden();
 });
 
 test('the dashboard shows the top five and the rest, and Reports the same overview', async ({
@@ -162,7 +169,7 @@ test('a custom range includes both its ends, and steps by its length', async ({
   const days = ['2026-08-31', '2026-09-01', '2026-09-30', '2026-10-01'];
   const entries = days.map((day, at) => expense(day, 100 * 10 ** at));
   await startWithLedger(page, ledgerWith(entries), '/spending');
-  await tap(page, 'period-custom');
+  await tap(page, 'period-kind', 'option-custom');
   await shown(page, 'period-from').fill('2026-09-01');
   await shown(page, 'period-to').fill('2026-09-30');
   await expect(shown(page, 'spending-total')).toHaveText('€110.00');

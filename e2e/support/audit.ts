@@ -86,7 +86,14 @@ export async function auditYear(page: Page, books: Books) {
       money(books.balance(name), name),
     );
   }
-  await tap(page, 'back', 'tab-reports', 'reports-spending', 'period-year');
+  await tap(
+    page,
+    'back',
+    'tab-reports',
+    'reports-spending',
+    'period-kind',
+    'option-year',
+  );
   await auditSpending(page, books, YEAR);
   await tap(page, 'reports-trends');
   await expectTexts(page, {

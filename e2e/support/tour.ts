@@ -171,12 +171,13 @@ async function reports(tour: Tour) {
   await tap('list-of-spending-days');
   await open('a day', 'reading-2026-12-03', 'drill-total');
   await open('choosing entries', 'entries-select', 'entries-move');
-  await tap('back', 'period-year');
+  await tap('back', 'period-kind', 'option-year');
   await open('trends', 'reports-trends', 'net-worth-line');
   await open('transfers', 'reports-transfers', 'transfers-moved');
   await open('route', `route-${bank}-${savings}`, 'route-sent');
   await visit('spending page', '/spending', 'spending-total');
-  await open('custom period', 'period-custom', 'period-from');
+  await open('kinds of period', 'period-kind', 'option-custom');
+  await open('custom period', 'option-custom', 'period-from');
   await open('CSV export', 'spending-export', 'export-count');
   await open('PDF export', 'format-pdf', 'export-with-entries');
   await tap('format-json');

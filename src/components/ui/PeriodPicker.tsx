@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { type DayRange, isDay } from '../../ledger/calendar';
+import { type Day, type DayRange, inRange, isDay } from '../../ledger/calendar';
 import {
+  budgetMonthOf,
   changePeriodKind,
   type Period,
   type PeriodKind,
@@ -11,6 +12,7 @@ import {
 } from '../../ledger/periods';
 import { usePeriodLabel } from '../format/usePeriodLabel';
 import { DateField } from '../forms/DateField';
+import { OptionSheet } from '../forms/OptionSheet';
 import { PeriodStepper } from './PeriodStepper';
 import { Row } from './Row';
 import { Segments } from './Segments';
@@ -22,7 +24,10 @@ const KINDS: PeriodKind[] = ['month', 'quarter', 'year', 'custom'];
 interface PeriodPickerProps {
   period: Period;
   startDay: number;
+  today: Day;
   onChange: (period: Period) => void;
+  /** One row: the period's name opens the kinds in a sheet. Not with `allTime`. */
+  compact?: boolean;
   /** Adds "All time" as a fifth choice. The owner keeps whether it is on. */
   allTime?: { value: boolean; onChange: (value: boolean) => void };
 }
@@ -30,12 +35,34 @@ interface PeriodPickerProps {
 export function PeriodPicker({
   period,
   startDay,
+  today,
   onChange,
+  compact,
   allTime,
 }: PeriodPickerProps): ReactElement {
   const { t } = useTranslation();
   const labels = usePeriodLabel(period, startDay);
-  const kinds = allTime ? [...KINDS, 'all' as const] : KINDS;
+  const [choosing, setChoosing] = useState(false);
+  const kinds = (allTime ? [...KINDS, 'all' as const] : KINDS).map(id => ({
+    id,
+    label: t(`common.period.${id}`),
+    testID: `period-${id}`,
+  }));
+  const chooser = {
+    label: t('common.period.label'),
+    onPress: () => setChoosing(true),
+    testID: 'period-kind',
+  };
+  const toCurrent = {
+    label: t('common.period.current'),
+    onPress: () =>
+      onChange({
+        kind: period.kind === 'custom' ? 'month' : period.kind,
+        month: budgetMonthOf(today, startDay),
+      }),
+    testID: 'period-current',
+  };
+  const isCurrent = inRange(today, rangeOf(period, startDay));
 
   function chooseKind(kind: PeriodKind | 'all'): void {
     allTime?.onChange(kind === 'all');
@@ -55,24 +82,38 @@ export function PeriodPicker({
 
   return (
     <Stack gap="sm">
-      <Segments
-        quiet
-        label={t('common.period.label')}
-        options={kinds.map(id => ({
-          id,
-          label: t(`common.period.${id}`),
-          testID: `period-${id}`,
-        }))}
-        value={allTime?.value ? 'all' : period.kind}
-        onChange={chooseKind}
-      />
+      {compact ? (
+        <OptionSheet
+          visible={choosing}
+          title={chooser.label}
+          options={kinds}
+          value={period.kind}
+          onChange={chooseKind}
+          onClose={() => setChoosing(false)}
+        />
+      ) : (
+        <Segments
+          quiet
+          label={chooser.label}
+          options={kinds}
+          value={allTime?.value ? 'all' : period.kind}
+          onChange={chooseKind}
+        />
+      )}
+      {!allTime?.value && (
+        <PeriodStepper
+          {...labels}
+          onStep={step}
+          reset={isCurrent ? undefined : toCurrent}
+          chooser={compact ? chooser : undefined}
+        />
+      )}
       {!allTime?.value && period.kind === 'custom' && (
         <RangeFields
           range={period}
           onChange={range => onChange({ kind: 'custom', ...range })}
         />
       )}
-      {!allTime?.value && <PeriodStepper {...labels} onStep={step} />}
     </Stack>
   );
 }

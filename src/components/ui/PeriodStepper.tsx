@@ -5,7 +5,9 @@ import { colours, radius, space, TOUCH_TARGET } from '../../theme';
 import type { Action } from './action';
 import { AppText } from './AppText';
 import { capitalised } from './capitalised';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
 import { useLiveText } from './useAnnouncement';
 import { useIsLargeText } from './useTextScale';
 
@@ -15,6 +17,8 @@ interface PeriodStepperProps {
   onStep: (steps: -1 | 1) => void;
   /** A way back to the running period, while another one shows. */
   reset?: Action;
+  /** Makes the period's name a button. */
+  chooser?: Action;
 }
 
 export function PeriodStepper({
@@ -22,10 +26,23 @@ export function PeriodStepper({
   subtitle,
   onStep,
   reset,
+  chooser,
 }: PeriodStepperProps): ReactElement {
   const { t } = useTranslation();
   const isLarge = useIsLargeText();
   useLiveText(label);
+  const names = (
+    <>
+      <AppText variant="heading" align="center" testID="period-label">
+        {capitalised(label)}
+      </AppText>
+      {subtitle ? (
+        <AppText variant="caption" colour="muted" align="center">
+          {subtitle}
+        </AppText>
+      ) : null}
+    </>
+  );
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -37,14 +54,18 @@ export function PeriodStepper({
       />
       {reset && !isLarge && <View style={styles.counterweight} />}
       <View aria-live="polite" style={styles.labels}>
-        <AppText variant="heading" align="center" testID="period-label">
-          {capitalised(label)}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" colour="muted" align="center">
-            {subtitle}
-          </AppText>
-        ) : null}
+        {chooser ? (
+          <Touchable
+            {...chooser}
+            label={[chooser.label, label, subtitle].filter(Boolean).join(', ')}
+            style={styles.chooser}
+          >
+            <View style={styles.names}>{names}</View>
+            <Icon name="chevron-down" size={16} colour="muted" />
+          </Touchable>
+        ) : (
+          names
+        )}
       </View>
       {reset && (
         <IconButton {...reset} icon="today-outline" colour="accent" size={20} />
@@ -68,6 +89,14 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colours.card,
   },
-  counterweight: { width: TOUCH_TARGET },
-  labels: { flex: 1 },
+  // It gives way before a long name wraps.
+  counterweight: { width: TOUCH_TARGET, flexShrink: 1000 },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  chooser: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+  names: { flexShrink: 1 },
 });

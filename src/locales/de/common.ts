@@ -67,6 +67,7 @@ export const common = {
     all: 'Gesamt',
     previous: 'Vorheriger Zeitraum',
     next: 'Nächster Zeitraum',
+    current: 'Aktueller Zeitraum',
     from: 'Von',
     to: 'Bis',
     quarterOfYear: 'Q{{quarter}} {{year}}',

@@ -67,6 +67,7 @@ export const common = {
     all: 'All time',
     previous: 'Previous period',
     next: 'Next period',
+    current: 'Current period',
     from: 'From',
     to: 'To',
     quarterOfYear: 'Q{{quarter}} {{year}}',

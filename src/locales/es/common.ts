@@ -68,6 +68,7 @@ export const common = {
     all: 'Todo',
     previous: 'Periodo anterior',
     next: 'Periodo siguiente',
+    current: 'Periodo actual',
     from: 'Desde',
     to: 'Hasta',
     quarterOfYear: 'T{{quarter}} {{year}}',

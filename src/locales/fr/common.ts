@@ -71,6 +71,7 @@ export const common = {
     all: 'Tout',
     previous: 'Période précédente',
     next: 'Période suivante',
+    current: 'Période en cours',
     from: 'Du',
     to: 'Au',
     quarterOfYear: 'T{{quarter}} {{year}}',

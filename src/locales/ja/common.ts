@@ -66,6 +66,7 @@ export const common = {
     all: '全期間',
     previous: '前の期間',
     next: '次の期間',
+    current: '現在の期間',
     from: '開始日',
     to: '終了日',
     quarterOfYear: '{{year}}年 第{{quarter}}四半期',

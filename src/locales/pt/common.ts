@@ -71,6 +71,7 @@ export const common = {
     all: 'Tudo',
     previous: 'Período anterior',
     next: 'Próximo período',
+    current: 'Período atual',
     from: 'De',
     to: 'Até',
     quarterOfYear: '{{quarter}}º tri. {{year}}',

@@ -5,7 +5,7 @@ import { PeriodPicker } from '../../components/ui/PeriodPicker';
 import { Segments } from '../../components/ui/Segments';
 import { TabScreen } from '../../components/ui/TabScreen';
 import { useSettings } from '../../state/LedgerProvider';
-import { useCurrentMonth } from '../../state/useToday';
+import { useCurrentMonth, useToday } from '../../state/useToday';
 import {
   type TabRoutes,
   useAppNavigation,
@@ -23,6 +23,7 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { monthStartDay } = useSettings();
+  const today = useToday();
   // The route holds the choices, so that a browser's reload keeps them.
   const { setParams } = useNavigation<NavigationProp<TabRoutes, 'Reports'>>();
   const params = useParams<'Reports'>();
@@ -71,8 +72,10 @@ export function ReportsScreen(): ReactElement {
         onChange={id => setParams({ view: id })}
       />
       <PeriodPicker
+        compact
         period={period}
         startDay={monthStartDay}
+        today={today}
         onChange={next => change({ period: next })}
       />
       {view === 'spending' && (

@@ -4,7 +4,7 @@ import { PeriodPicker } from '../../components/ui/PeriodPicker';
 import { PushedScreen } from '../../components/ui/PushedScreen';
 import type { OverviewScope } from '../../ledger/comparison';
 import { useSettings } from '../../state/LedgerProvider';
-import { useCurrentMonth } from '../../state/useToday';
+import { useCurrentMonth, useToday } from '../../state/useToday';
 import { useAppNavigation, useParams } from '../common/routes';
 import { FilteredOverview } from './components/FilteredOverview';
 import { readScope, toViewScope } from './scope';
@@ -13,6 +13,7 @@ export function SpendingScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { monthStartDay } = useSettings();
+  const today = useToday();
   const { period, kind, accountIds } = readScope(
     useParams<'Spending'>()?.scope,
     useCurrentMonth(),
@@ -29,8 +30,10 @@ export function SpendingScreen(): ReactElement {
       title={t(kind === 'income' ? 'common.totals.income' : 'spending.title')}
     >
       <PeriodPicker
+        compact
         period={period}
         startDay={monthStartDay}
+        today={today}
         onChange={next => show({ ...scope, period: next })}
       />
       <FilteredOverview offersExport scope={scope} onChange={show} />

@@ -6,7 +6,7 @@ import { ALL_TIME } from '../../ledger/calendar';
 import { findById } from '../../ledger/ledger';
 import { type Period, rangeOf } from '../../ledger/periods';
 import { useLedgerPart, useSettings } from '../../state/LedgerProvider';
-import { useCurrentMonth } from '../../state/useToday';
+import { useCurrentMonth, useToday } from '../../state/useToday';
 import { AccountGone } from '../accounts/AccountGone';
 import { NEW, useAppNavigation, useParams } from '../common/routes';
 import { routeTitle } from '../common/rowTexts';
@@ -18,6 +18,7 @@ export function TransferRouteScreen(): ReactElement {
   const navigation = useAppNavigation();
   const params = useParams<'TransferRoute'>();
   const { monthStartDay } = useSettings();
+  const today = useToday();
   const month = useCurrentMonth();
   const accounts = useLedgerPart(ledger => ledger.accounts);
   const [period, setPeriod] = useState<Period>(
@@ -59,6 +60,7 @@ export function TransferRouteScreen(): ReactElement {
             <PeriodPicker
               period={period}
               startDay={monthStartDay}
+              today={today}
               onChange={setPeriod}
               allTime={{ value: allTime, onChange: setAllTime }}
             />

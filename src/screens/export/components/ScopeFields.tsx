@@ -5,6 +5,7 @@ import { ChipRow } from '../../../components/ui/ChipRow';
 import { PeriodPicker } from '../../../components/ui/PeriodPicker';
 import { Stack } from '../../../components/ui/Stack';
 import { useSettings } from '../../../state/LedgerProvider';
+import { useToday } from '../../../state/useToday';
 import {
   AccountsChip,
   CategoriesChip,
@@ -19,6 +20,7 @@ export function ScopeFields({ view, change }: ExportScope): ReactElement {
       <PeriodPicker
         period={view.period}
         startDay={useSettings().monthStartDay}
+        today={useToday()}
         onChange={period => change({ period })}
         allTime={{
           value: view.allTime,
