@@ -13,6 +13,15 @@
   src: url('../assets/fonts/Roboto-Bold.ttf');
 }
 
+/* Roboto has no Japanese, and a browser would fall back to a regular weight. */
+@font-face {
+  font-family: 'Roboto-Bold';
+  src:
+    local('HiraginoSans-W6'), local('YuGothic-Bold'),
+    local('NotoSansCJKjp-Bold');
+  unicode-range: U+3000-30FF, U+4E00-9FFF, U+FF00-FFEF;
+}
+
 @font-face {
   font-family: 'Ionicons';
   src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');

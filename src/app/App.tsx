@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import { ConfirmHost } from '../components/ui/confirm';
 import { EmptyState } from '../components/ui/EmptyState';
+import { Stack } from '../components/ui/Stack';
 import { ToastHost } from '../components/ui/toast';
 import { DamagedStoreScreen } from '../screens/backup/DamagedStoreScreen';
 import { SessionContext } from '../screens/common/session';
@@ -38,12 +39,14 @@ function Content(): ReactElement | null {
   }
   if (opening.status === 'inOtherTab') {
     return (
-      <EmptyState
-        icon="browsers-outline"
-        title={t('storage.otherTab.title')}
-        message={t('storage.otherTab.message')}
-        testID="other-tab"
-      />
+      <Stack grow justify="center">
+        <EmptyState
+          icon="browsers-outline"
+          title={t('storage.otherTab.title')}
+          message={t('storage.otherTab.message')}
+          testID="other-tab"
+        />
+      </Stack>
     );
   }
   return (

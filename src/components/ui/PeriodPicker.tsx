@@ -129,7 +129,7 @@ function RangeFields({
   onChange,
 }: RangeFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const room = useTextRoom(156);
+  const room = useTextRoom(172);
   return (
     <Row wrap align="flex-start">
       <View style={room}>

@@ -48,7 +48,7 @@ export function Tag({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  target: { marginVertical: -10 },
+  target: { marginVertical: -10, paddingVertical: 10 },
   pill: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Colour, space, TOUCH_TARGET, typography } from '../../theme';
+import { type Colour, space } from '../../theme';
 import type { Action } from './action';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { useTextScale } from './useTextScale';
 
 interface TextLinkProps extends Action {
   icon?: IconName;
@@ -21,12 +20,10 @@ export function TextLink({
   side = 'end',
   ...action
 }: TextLinkProps): ReactElement {
-  const line = typography.label.lineHeight * useTextScale();
-  const margins = { marginVertical: (line - TOUCH_TARGET) / 2 };
   return (
     <Touchable
       {...action}
-      style={[styles.link, margins, side === 'end' && styles.atEnd]}
+      style={[styles.link, side === 'end' && styles.atEnd]}
     >
       {icon && <Icon name={icon} colour={colour} size={18} />}
       <AppText variant="label" colour={colour} style={styles.label}>
@@ -41,6 +38,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    marginVertical: -space.md,
+    paddingVertical: space.md,
 
     maxWidth: '100%',
   },

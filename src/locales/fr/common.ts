@@ -18,7 +18,7 @@ export const common = {
   seeAll: 'Tout voir',
   loading: 'Chargement',
   all: 'Tout',
-  none: 'Aucun',
+  none: 'Aucune',
   today: 'Aujourd’hui',
   yesterday: 'Hier',
   income: 'Revenu',

@@ -10,7 +10,7 @@ export const recurring = {
   gone: 'この定期取引は存在しません。',
   sections: { due: '確認待ち', upcoming: '今後の予定', idle: '停止中' },
   nameTooLong: '{{max}}文字以内で入力してください。',
-  frequency: '繰り返し',
+  frequency: '頻度',
   frequencies: { weekly: '毎週', monthly: '毎月', yearly: '毎年' },
   start: '開始日',
   end: '終了日（任意）',

@@ -39,7 +39,7 @@ export const spending = {
     nothingBefore: '前の期間の記録はありません',
     rose: '{{name}}が{{amount}}増えました（{{percent}}）。',
     fell: '{{name}}が{{amount}}減りました（{{percent}}）。',
-    began: '{{name}}は今回が初めてで、{{amount}}です。',
+    began: '{{name}}は前の期間にはなく、今回は{{amount}}です。',
     ended: '{{name}}が{{amount}}から0になりました。',
   },
   overTime: {

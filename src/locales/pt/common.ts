@@ -18,7 +18,7 @@ export const common = {
   seeAll: 'Ver tudo',
   loading: 'Carregando',
   all: 'Tudo',
-  none: 'Nenhum',
+  none: 'Nenhuma',
   today: 'Hoje',
   yesterday: 'Ontem',
   income: 'Receita',
