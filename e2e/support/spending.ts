@@ -2,8 +2,6 @@ import type { Page } from '@playwright/test';
 import { sum } from '../../src/ledger/money';
 import type { Period } from '../../src/ledger/periods';
 
-export { tap } from './flows';
-
 export function spendingAt(period: Period) {
   return `/spending?scope=${encodeURIComponent(JSON.stringify({ period }))}`;
 }
