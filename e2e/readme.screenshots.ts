@@ -1,5 +1,6 @@
 import { saveScreenshot, test } from './support';
-import { shown, startWithHousehold } from './support/flows';
+import { choose } from './support/entries';
+import { idOf, shown, startWithHousehold } from './support/flows';
 
 const pathOf = (name: string) => `docs/screenshots/${name}.png`;
 
@@ -15,6 +16,7 @@ test('the pictures in the README', async ({ page }) => {
   await saveScreenshot(page, pathOf('spending'));
 
   await page.goto('/transfer/new');
+  await choose(page, 'transfer-to', idOf('Savings'));
   await page.getByTestId('transfer-amount').fill('200');
   await saveScreenshot(page, pathOf('transfer'));
 
