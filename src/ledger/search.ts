@@ -66,12 +66,16 @@ function matcher({
 export function monthSearch(
   ledger: Ledger,
   filter: EntryFilter,
-): (entries: MonthEntries) => Entry[] {
-  const { range = ALL_TIME } = filter;
+): (entries: MonthEntries) => MonthEntries {
+  const { range = ALL_TIME, accountIds, categoryIds, types } = filter;
   const matches = matcher(filter);
   const text = foldText(filter.text?.trim() ?? '');
   if (text === '') {
-    return entries => sliceByDate(entries, range).filter(matches);
+    const narrows = [accountIds, categoryIds, types].some(ids => ids?.length);
+    return entries => {
+      const inside = sliceByDate(entries, range);
+      return narrows ? inside.filter(matches) : inside;
+    };
   }
   const named = new Set(
     ledger.accounts
@@ -114,7 +118,7 @@ export function newestEntries(
     if (found.length >= limit) {
       break;
     }
-    found = found.concat(search(entries).reverse());
+    found = found.concat([...search(entries)].reverse());
   }
   return found.slice(0, limit);
 }
