@@ -1,27 +1,19 @@
 import type { Store } from '@reduxjs/toolkit';
-import {
-  addMonths,
-  ALL_TIME,
-  type Day,
-  type Month,
-  monthOf,
-} from '../ledger/calendar';
+import { type Day, monthOf } from '../ledger/calendar';
 import type { Change } from '../ledger/changes';
 import { applyCheckedChange } from '../ledger/checkedChange';
 import type { Ledger } from '../ledger/ledger';
 import { budgetMonthOf, monthRange } from '../ledger/periods';
 import type { FileStore } from '../services/files/types';
+import { createHistory } from './history';
 import {
   createPersistedStore,
   type RootState,
   SaveFailed,
 } from './persistedStore';
 import { createQueue, type Queue } from './queue';
-import { openStore, readMonths } from './storage/reader';
+import { openStore } from './storage/reader';
 import { LedgerWriter } from './storage/writer';
-
-/** These load ahead of the rest, so that Reports and a step back do not wait for all history. */
-const RECENT_MONTHS = 3;
 
 /** A change, or a function that works one out from the ledger as it is when its turn comes. */
 export type Plan = Change | ((ledger: Ledger) => Change | null);
@@ -35,6 +27,11 @@ export interface LedgerStore {
   whole(): Promise<Ledger>;
   /** Commits one user action and resolves with its undo. Rejects with `ChangeRefused` or `SaveFailed`. */
   save(plan: Plan): Promise<Change>;
+  /**
+   * Like `save`, for a plan that neither reads, changes nor removes a stored entry.
+   * It needs only the months that it adds to, so it overtakes whatever waits for history.
+   */
+  saveNew(plan: Plan): Promise<Change>;
   /** Replaces everything in one commit. No save runs while `build` does. */
   replace(build: (current: Ledger) => Promise<Ledger>): Promise<void>;
   /** Finishes what is queued and refuses all later writes. */
@@ -52,59 +49,63 @@ export async function openLedgerStore(
   const writer = new LedgerWriter(files, opened);
   const persisted = await createPersistedStore(writer);
   const queue = createQueue();
-  let history: Promise<void> | undefined;
+  const history = createHistory(files, opened.manifest, writer, {
+    today,
+    queue,
+    show: () => persisted.write(writer.committed),
+  });
+  let loading: Promise<void> | undefined;
   let closed = false;
 
-  async function loadSince(since: Month): Promise<void> {
-    const { manifest } = opened;
-    const ledger = writer.committed;
-    const months = Object.keys(ledger.absentMonths).filter(
-      month => month >= since,
-    );
-    if (manifest && months.length > 0) {
-      writer.adopt(await readMonths(files, manifest, ledger, months));
-      await persisted.write(writer.committed);
-    }
-  }
-
-  // A month that could not be read before gets another try.
-  async function loadHistory(): Promise<void> {
-    await loadSince(addMonths(monthOf(today), -RECENT_MONTHS));
-    await loadSince(monthOf(ALL_TIME.from));
-  }
-
-  const inTurn: Queue = job => {
+  function whileOpen<Result>(
+    start: (loaded: Promise<void>) => Promise<Result>,
+  ): Promise<Result> {
     if (closed) {
       return Promise.reject(new SaveFailed());
     }
-    history ??= queue(loadHistory);
-    return queue(job);
-  };
+    loading ??= history.loadAll();
+    return start(loading);
+  }
+
+  const afterHistory: Queue = job =>
+    whileOpen(loaded => loaded.then(() => queue(job)));
+
+  const changeOf = (plan: Plan): Change | null =>
+    typeof plan === 'function' ? plan(writer.committed) : plan;
+
+  async function commit(plan: Plan): Promise<Change> {
+    const change = changeOf(plan);
+    if (!change) {
+      return {};
+    }
+    const { ledger, undo } = applyCheckedChange(writer.committed, change);
+    // First run gives way to the dashboard, and must stay up to show a failure.
+    const inFirstRun = !writer.committed.device.firstRunDone;
+    await (inFirstRun ? persisted.writeThenShow : persisted.write)(ledger);
+    return undo;
+  }
+
+  async function commitNew(plan: Plan): Promise<Change> {
+    const entries = changeOf(plan)?.add?.entries ?? [];
+    await history.load(entries.map(entry => monthOf(entry.date)));
+    // The plan runs again, as one of those months may have proved unreadable.
+    return commit(plan);
+  }
 
   return {
     redux: persisted.redux,
     files,
     fellBack: opened.fellBack,
-    whole: () => inTurn(async () => writer.committed),
-    save: plan =>
-      inTurn(async () => {
-        const change =
-          typeof plan === 'function' ? plan(writer.committed) : plan;
-        if (!change) {
-          return {};
-        }
-        const { ledger, undo } = applyCheckedChange(writer.committed, change);
-        // First run gives way to the dashboard, and must stay up to show a failure.
-        const inFirstRun = !writer.committed.device.firstRunDone;
-        await (inFirstRun ? persisted.writeThenShow : persisted.write)(ledger);
-        return undo;
-      }),
+    whole: () => afterHistory(async () => writer.committed),
+    save: plan => afterHistory(() => commit(plan)),
+    saveNew: plan => whileOpen(() => queue(() => commitNew(plan))),
     replace: build =>
-      inTurn(async () =>
+      afterHistory(async () =>
         persisted.writeThenShow(await build(writer.committed)),
       ),
-    close() {
+    async close() {
       closed = true;
+      await loading;
       return queue(persisted.idle);
     },
   };

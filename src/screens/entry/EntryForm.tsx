@@ -54,9 +54,10 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
 
   function commit(planWith: EntryPlan): Promise<Change> {
     const photo = type === 'transfer' ? null : values.photo;
+    const save = stored ? store.save : store.saveNew;
     return photo && 'jpegBase64' in photo
       ? saveWithPhoto(store, photo.jpegBase64, planWith)
-      : store.save(planWith(photo?.path ?? null));
+      : save(planWith(photo?.path ?? null));
   }
 
   async function submit(): Promise<void> {

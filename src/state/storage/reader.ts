@@ -23,8 +23,6 @@ import {
 } from './manifest';
 import { decodeMonth } from './monthFile';
 
-const MONTHS_PER_SLICE = 4;
-
 /** There are stored files, and no generation of them can be opened. */
 export class UnreadableStore extends Error {}
 
@@ -76,19 +74,16 @@ export async function readMonths(
   const parts = Object.entries(manifest.months).filter(([month]) =>
     wanted.includes(month),
   );
-  // Each slice waits for the disk, which lets the screen answer in between.
-  while (parts.length > 0) {
-    await Promise.all(
-      parts.splice(0, MONTHS_PER_SLICE).map(async ([month, part]) => {
-        try {
-          months[month] = await readMonth(files, part);
-          delete absentMonths[month];
-        } catch {
-          absentMonths[month] = { reason: 'unreadable', summary: part.summary };
-        }
-      }),
-    );
-  }
+  await Promise.all(
+    parts.map(async ([month, part]) => {
+      try {
+        months[month] = await readMonth(files, part);
+        delete absentMonths[month];
+      } catch {
+        absentMonths[month] = { reason: 'unreadable', summary: part.summary };
+      }
+    }),
+  );
   return { ...ledger, months, absentMonths };
 }
 

@@ -30,7 +30,7 @@ export function useCatchUp(): void {
 
     async function post(): Promise<void> {
       try {
-        const undo = await store.save(ledger =>
+        const undo = await store.saveNew(ledger =>
           catchUp(ledger, currentMoment()),
         );
         const message = describePosted(undo.remove?.entries, t);
@@ -49,7 +49,6 @@ export function useCatchUp(): void {
         return;
       }
       tried = store.redux.getState().ledger;
-      // A save waits for all history, so none is queued while nothing is due.
       if (catchUp(tried, currentMoment())) {
         running = true;
         await post();
