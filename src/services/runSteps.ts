@@ -4,11 +4,13 @@ const SLICE_MS = 25;
 /** Each report renders a screen, which can take longer than a slice of the work. */
 const REPORT_EVERY_MS = 250;
 
+/** Takes the share of a job that is done, from 0 to 1. */
+export type OnProgress = (fraction: number) => void;
+
 /** How the user follows and stops a long job. */
 export interface Watcher {
   signal?: AbortSignal;
-  /** The share that is done, from 0 to 1. */
-  onProgress?: (fraction: number) => void;
+  onProgress?: OnProgress;
 }
 
 /** The user stopped a job. It is no failure. */
@@ -33,13 +35,27 @@ export function watchStretch(
   };
 }
 
+/** Passes on only a few reports a second. */
+export function throttled({ signal, onProgress }: Watcher): Watcher {
+  let due = 0;
+  return {
+    signal,
+    onProgress(fraction) {
+      if (performance.now() >= due) {
+        due = performance.now() + REPORT_EVERY_MS;
+        onProgress?.(fraction);
+      }
+    },
+  };
+}
+
 /** Runs work in slices, between which the screen draws and takes touches. Rejects with `Cancelled`. */
 export async function runSteps<Result>(
   steps: Steps<Result>,
   watcher: Watcher = {},
 ): Promise<Result> {
   let sliceEnd = performance.now() + SLICE_MS;
-  let reportDue = 0;
+  const { onProgress } = throttled(watcher);
   for (;;) {
     stopIfCancelled(watcher);
     const step = steps.next();
@@ -47,10 +63,7 @@ export async function runSteps<Result>(
       return step.value;
     }
     if (performance.now() >= sliceEnd) {
-      if (sliceEnd >= reportDue) {
-        watcher.onProgress?.(step.value);
-        reportDue = sliceEnd + REPORT_EVERY_MS;
-      }
+      onProgress?.(step.value);
       await new Promise(resolve => setTimeout(resolve, 0));
       sliceEnd = performance.now() + SLICE_MS;
     }

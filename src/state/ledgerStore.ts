@@ -5,6 +5,7 @@ import { applyCheckedChange } from '../ledger/checkedChange';
 import type { Ledger } from '../ledger/ledger';
 import { budgetMonthOf, monthRange } from '../ledger/periods';
 import type { FileStore } from '../services/files/types';
+import type { OnProgress } from '../services/runSteps';
 import { createHistory } from './history';
 import {
   createPersistedStore,
@@ -33,7 +34,10 @@ export interface LedgerStore {
    */
   saveNew(plan: Plan): Promise<Change>;
   /** Replaces everything in one commit. No save runs while `build` does. */
-  replace(build: (current: Ledger) => Promise<Ledger>): Promise<void>;
+  replace(
+    build: (current: Ledger) => Promise<Ledger>,
+    onWritten?: OnProgress,
+  ): Promise<void>;
   /** Finishes what is queued and refuses all later writes. */
   close(): Promise<void>;
 }
@@ -99,9 +103,9 @@ export async function openLedgerStore(
     whole: () => afterHistory(async () => writer.committed),
     save: plan => afterHistory(() => commit(plan)),
     saveNew: plan => whileOpen(() => queue(() => commitNew(plan))),
-    replace: build =>
+    replace: (build, onWritten) =>
       afterHistory(async () =>
-        persisted.writeThenShow(await build(writer.committed)),
+        persisted.writeThenShow(await build(writer.committed), onWritten),
       ),
     async close() {
       closed = true;

@@ -12,6 +12,7 @@ import {
   type Persistor,
 } from 'redux-persist';
 import type { Ledger } from '../ledger/ledger';
+import type { OnProgress } from '../services/runSteps';
 import { createQueue } from './queue';
 import type { LedgerWriter } from './storage/writer';
 
@@ -29,7 +30,7 @@ export interface PersistedStore {
   /** Shows a ledger at once, and resolves when it is on disk. Calls must not overlap. */
   write(ledger: Ledger): Promise<void>;
   /** Shows a ledger only once it is on disk, for changes that swap whole screens. */
-  writeThenShow(ledger: Ledger): Promise<void>;
+  writeThenShow(ledger: Ledger, onProgress?: OnProgress): Promise<void>;
   /** Resolves when the disk is no longer in use. */
   idle(): Promise<void>;
 }
@@ -40,8 +41,8 @@ export async function createPersistedStore(
 ): Promise<PersistedStore> {
   const onDisk = createQueue();
 
-  function commit(ledger: Ledger): Promise<void> {
-    const committed = onDisk(() => writer.commit(ledger));
+  function commit(ledger: Ledger, onProgress?: OnProgress): Promise<void> {
+    const committed = onDisk(() => writer.commit(ledger, onProgress));
     onDisk(() => writer.sweep());
     // `settle` reports a failure; redux-persist would only log it.
     return committed.catch(() => undefined);
@@ -95,7 +96,8 @@ export async function createPersistedStore(
   return {
     redux,
     write: ledger => show(ledger).then(() => settle(ledger)),
-    writeThenShow: ledger => commit(ledger).then(() => settle(ledger)),
+    writeThenShow: (ledger, onProgress) =>
+      commit(ledger, onProgress).then(() => settle(ledger)),
     idle: () => onDisk(async () => undefined),
   };
 }

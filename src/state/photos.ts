@@ -4,6 +4,7 @@ import {
   photoPathsIn,
 } from '../formats/backup/receipts';
 import type { FileStore } from '../services/files/types';
+import type { OnProgress } from '../services/runSteps';
 import { readSafetyIndex } from './backup/safetyCopy';
 import type { LedgerStore } from './ledgerStore';
 import { newId } from './stamps';
@@ -49,7 +50,7 @@ export async function readPhoto(
 export async function importPhotos(
   files: FileStore,
   photos: ReadonlyMap<string, string>,
-  onProgress?: (fraction: number) => void,
+  onProgress?: OnProgress,
 ): Promise<Map<string, string>> {
   const present = new Set(await files.list(PHOTO_FOLDER));
   // Some file systems ignore case.

@@ -62,6 +62,24 @@ it('ends a first run, with nothing to undo and a PIN to offer', async () => {
   expect(await photosOf(files)).toEqual([PHOTO]);
 });
 
+it('moves its bar while the months are written', async () => {
+  const { store, files } = await storeWithOwn();
+  const years = Array.from({ length: 20 }, (_, index) =>
+    expense(`${2000 + index}-01-01`, 1),
+  );
+  files.failure = () => {
+    jest.advanceTimersByTime(100);
+    return null;
+  };
+  const shares = [];
+  await restoreBackup(store, readText(backupText(ledgerWith(years))), {
+    onProgress: share => shares.push(share),
+  });
+  expect(shares.filter(share => share > 0.5).length).toBeGreaterThan(2);
+  expect(shares).toEqual([...shares].sort());
+  expect(shares.at(-1)).toBe(1);
+});
+
 it('takes a backup dated in the future for one made now', async () => {
   const { store } = await storeWithOwn();
   await restoreBackup(store, { ...backup, exportedAt: '2099-01-01T00:00:00Z' });

@@ -6,7 +6,7 @@ import {
 } from '../../formats/backup/receipts';
 import type { Ledger } from '../../ledger/ledger';
 import type { FileStore } from '../../services/files/types';
-import { type Watcher, watchStretch } from '../../services/runSteps';
+import { throttled, type Watcher, watchStretch } from '../../services/runSteps';
 import type { LedgerStore } from '../ledgerStore';
 import { importPhotos, sweepPhotos } from '../photos';
 import { currentInstant } from '../stamps';
@@ -25,6 +25,18 @@ export type Restorable = Backup & { lastBackupAt?: string | null };
 
 /** Once it has begun, a restore cannot be cancelled. */
 type Progress = Pick<Watcher, 'onProgress'>;
+
+/** Each stage's stretch of the bar. */
+function stagesOf(
+  progress: Progress,
+): Record<'safetyCopy' | 'photos' | 'commit', Progress> {
+  const whole = throttled(progress);
+  return {
+    safetyCopy: watchStretch(whole, 0, 0.3),
+    photos: watchStretch(whole, 0.3, 0.5),
+    commit: watchStretch(whole, 0.5, 1),
+  };
+}
 
 function withPhotosMoved(
   months: Ledger['months'],
@@ -57,18 +69,17 @@ async function prepare(
   files: FileStore,
   current: Ledger,
   backup: Restorable,
-  progress: Progress,
+  stages: ReturnType<typeof stagesOf>,
 ): Promise<Ledger> {
   const { firstRunDone, offerPin } = current.device;
   const safetyCopy = firstRunDone
-    ? await writeSafetyCopy(files, current, watchStretch(progress, 0, 0.4))
+    ? await writeSafetyCopy(files, current, stages.safetyCopy)
     : null;
   const moved = await importPhotos(
     files,
     backup.photos,
-    watchStretch(progress, 0.4, 0.7).onProgress,
+    stages.photos.onProgress,
   );
-  progress.onProgress?.(0.7);
   return {
     ...backup.ledger,
     months: withPhotosMoved(backup.ledger.months, moved),
@@ -100,9 +111,11 @@ export async function restoreBackup(
   backup: Restorable,
   progress: Progress = {},
 ): Promise<void> {
+  const stages = stagesOf(progress);
   try {
-    await store.replace(current =>
-      prepare(store.files, current, backup, progress),
+    await store.replace(
+      current => prepare(store.files, current, backup, stages),
+      stages.commit.onProgress,
     );
   } finally {
     await tidyUp(store);
@@ -133,13 +146,15 @@ export async function restoreOverDamage(
 ): Promise<void> {
   const old = await listStore(files);
   const writer = new LedgerWriter(files, emptyStore());
-  const ledger = await prepare(files, writer.committed, backup, progress);
+  const stages = stagesOf(progress);
+  const ledger = await prepare(files, writer.committed, backup, stages);
   const needed = new Set(photoPathsIn(ledger));
-  await writer.commitOverDamage(ledger, async () => {
+  const makeWay = async (): Promise<void> => {
     for (const [folder, name] of old) {
       if (!needed.has(`${folder}/${name}`)) {
         await setAside(files, name, folder);
       }
     }
-  });
+  };
+  await writer.commitOverDamage(ledger, makeWay, stages.commit.onProgress);
 }

@@ -6,6 +6,7 @@ import {
   TABLE_NAMES,
 } from '../../ledger/ledger';
 import type { FileStore } from '../../services/files/types';
+import type { OnProgress } from '../../services/runSteps';
 import { newId } from '../stamps';
 import { checksumOf, seal } from './checksum';
 import {
@@ -55,7 +56,7 @@ export class LedgerWriter {
     }
   }
 
-  async commit(ledger: Ledger): Promise<void> {
+  async commit(ledger: Ledger, onProgress?: OnProgress): Promise<void> {
     if (ledger === this.committed) {
       return;
     }
@@ -63,7 +64,7 @@ export class LedgerWriter {
     // An empty generation goes first, so that a cut-off first save is not taken for a damaged store.
     const base =
       this.current ?? (await this.writeManifest(describe(createLedger(), 0)));
-    await this.writeManifest(await this.writeParts(ledger, base));
+    await this.writeManifest(await this.writeParts(ledger, base, onProgress));
     this.committed = ledger;
   }
 
@@ -74,10 +75,12 @@ export class LedgerWriter {
   async commitOverDamage(
     ledger: Ledger,
     makeWay: () => Promise<void>,
+    onProgress?: OnProgress,
   ): Promise<void> {
     const manifest = await this.writeParts(
       ledger,
       describe(this.committed, 0),
+      onProgress,
     ).catch(async error => {
       await this.sweep();
       throw error;
@@ -127,7 +130,11 @@ export class LedgerWriter {
     this.holdsDamage = false;
   }
 
-  private async writeParts(ledger: Ledger, base: Manifest): Promise<Manifest> {
+  private async writeParts(
+    ledger: Ledger,
+    base: Manifest,
+    onProgress?: OnProgress,
+  ): Promise<Manifest> {
     const manifest = describe(ledger, base.generation + 1);
     const writes: (() => Promise<void>)[] = [];
     for (const name of TABLE_NAMES.filter(table => ledger[table].length > 0)) {
@@ -158,11 +165,13 @@ export class LedgerWriter {
         manifest.months[month] = stored;
       }
     }
+    const count = writes.length;
     while (writes.length > 0) {
       const batch = writes.splice(0, WRITES_AT_ONCE).map(write => write());
       // No write may still be running when a failure is cleaned up.
       await Promise.allSettled(batch);
       await Promise.all(batch);
+      onProgress?.(1 - writes.length / count);
     }
     return manifest;
   }
