@@ -13,7 +13,7 @@ import type { LedgerWriter } from './storage/writer';
 
 /** These are shown ahead of the rest, so that Reports and a step back do not wait for all history. */
 const RECENT_MONTHS = 3;
-const MONTHS_PER_TURN = 4;
+const MONTHS_AT_ONCE = 4;
 
 export interface History {
   /** Reads those of the months that are not in memory. The caller must hold the queue's turn. */
@@ -30,11 +30,13 @@ export function createHistory(
   { today, queue, show }: { today: Day; queue: Queue; show(): Promise<void> },
 ): History {
   async function load(months: Month[]): Promise<void> {
-    const ledger = writer.committed;
     // A month in memory may have changed since this manifest was written.
-    const absent = months.filter(month => month in ledger.absentMonths);
-    if (manifest && absent.length > 0) {
-      writer.adopt(await readMonths(files, manifest, ledger, absent));
+    const absent = Object.keys(writer.committed.absentMonths).filter(month =>
+      months.includes(month),
+    );
+    while (manifest && absent.length > 0) {
+      const slice = absent.splice(-MONTHS_AT_ONCE);
+      writer.adopt(await readMonths(files, manifest, writer.committed, slice));
     }
   }
 
@@ -43,7 +45,7 @@ export function createHistory(
       .filter(month => month >= since)
       .sort();
     while (months.length > 0) {
-      await queue(() => load(months.splice(-MONTHS_PER_TURN)));
+      await queue(() => load(months.splice(-MONTHS_AT_ONCE)));
     }
     await queue(show);
   }

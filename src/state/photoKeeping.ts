@@ -21,10 +21,11 @@ export async function saveWithPhoto(
   store: LedgerStore,
   jpegBase64: string,
   planWith: (path: string) => Plan,
+  save: LedgerStore['save'] = store.save,
 ): Promise<Change> {
   savesUnderWay += 1;
   try {
-    return await store.save(planWith(await savePhoto(store.files, jpegBase64)));
+    return await save(planWith(await savePhoto(store.files, jpegBase64)));
   } finally {
     savesUnderWay -= 1;
     void sweep(store);

@@ -56,7 +56,7 @@ export function EntryForm({ initial, stored }: EntryFormProps): ReactElement {
     const photo = type === 'transfer' ? null : values.photo;
     const save = stored ? store.save : store.saveNew;
     return photo && 'jpegBase64' in photo
-      ? saveWithPhoto(store, photo.jpegBase64, planWith)
+      ? saveWithPhoto(store, photo.jpegBase64, planWith, save)
       : save(planWith(photo?.path ?? null));
   }
 
